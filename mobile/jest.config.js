@@ -1,0 +1,21 @@
+function buildProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@dev/(.*)$': '<rootDir>/../dev/$1',
+      '^@tests/(.*)$': '<rootDir>/tests/$1',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: [buildProject('ios'), buildProject('android')],
+  // The first render of a route transforms the whole app.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,3 @@
+import type { errors as english } from '@/i18n/en/errors';
+
+export const errors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { members as english } from '@/i18n/en/members';
+
+export const members: typeof english = {};
