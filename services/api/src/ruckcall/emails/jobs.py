@@ -1,0 +1,74 @@
+from asyncio import to_thread
+from datetime import timedelta
+
+import structlog
+from sqlalchemy import Executable, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ruckcall.clock import get_current_time
+from ruckcall.emails.composer import compose_email
+from ruckcall.emails.mailer import RecipientRefusedError
+from ruckcall.emails.models import EmailKind, QueuedEmailModel
+from ruckcall.resources import Resources
+
+logger = structlog.get_logger()
+
+# Longer than any SMTP exchange. If a worker dies, another retries when the lease expires.
+DELIVERY_LEASE = timedelta(minutes=10)
+BASE_RETRY_DELAY_SECONDS = 5
+MAX_RETRY_DELAY_SECONDS = 15 * 60
+
+
+async def deliver_queued_emails(resources: Resources) -> None:
+    while True:
+        async with resources.database.write_sessions.begin() as db:
+            queued_email = await lease_next_email(db=db)
+        if queued_email is None:
+            return
+        outcome = await attempt_delivery(resources=resources, queued_email=queued_email)
+        async with resources.database.write_sessions.begin() as db:
+            await db.execute(outcome)
+
+
+async def lease_next_email(*, db: AsyncSession) -> QueuedEmailModel | None:
+    """Claim one due email. Sign-in links go first, since their user is waiting."""
+    now = get_current_time()
+    queued_email = await db.scalar(
+        select(QueuedEmailModel)
+        .where(QueuedEmailModel.next_attempt_at <= now)
+        .order_by(QueuedEmailModel.kind != EmailKind.SIGN_IN_LINK, QueuedEmailModel.next_attempt_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if queued_email is not None:
+        queued_email.attempt_count += 1
+        queued_email.next_attempt_at = now + DELIVERY_LEASE
+    return queued_email
+
+
+async def attempt_delivery(*, resources: Resources, queued_email: QueuedEmailModel) -> Executable:
+    """Send the email with no transaction open. Return the statement that records the outcome."""
+    try:
+        async with resources.database.write_sessions.begin() as db:
+            # The lock orders this against a resend, which deletes the row and its tokens.
+            is_queued = await db.get(QueuedEmailModel, queued_email.id, with_for_update=True)
+            email = is_queued and await compose_email(
+                db=db, settings=resources.settings, queued_email=queued_email
+            )
+        if email:
+            await to_thread(resources.mailer.send_email, email)
+    except Exception as error:
+        logger.exception("email_delivery_failed", email_id=str(queued_email.id))
+        is_permanent = isinstance(error, RecipientRefusedError)
+        retry_at = get_current_time() + get_retry_delay(queued_email.attempt_count)
+        return (
+            update(QueuedEmailModel)
+            .where(QueuedEmailModel.id == queued_email.id)
+            .values(has_failed=True, next_attempt_at=None if is_permanent else retry_at)
+        )
+    return delete(QueuedEmailModel).where(QueuedEmailModel.id == queued_email.id)
+
+
+def get_retry_delay(attempt_count: int) -> timedelta:
+    delay_seconds = BASE_RETRY_DELAY_SECONDS * 2 ** (attempt_count - 1)
+    return timedelta(seconds=min(delay_seconds, MAX_RETRY_DELAY_SECONDS))

@@ -1,0 +1,39 @@
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from fastapi import APIRouter, Form, UploadFile
+from fastapi.responses import FileResponse
+
+from ruckcall.auth.dependencies import CurrentCaller
+from ruckcall.files.schemas import FileKey, UploadResponse
+from ruckcall.files.service import get_readable_file, store_upload
+from ruckcall.resources import AppResources, DatabaseSession
+
+router = APIRouter(tags=["files"])
+
+
+@router.post("/files")
+async def upload_file(
+    file: UploadFile,
+    db: DatabaseSession,
+    caller: CurrentCaller,
+    resources: AppResources,
+    upload_id: Annotated[UUID | None, Form(alias="uploadId")] = None,
+) -> UploadResponse:
+    file_key = await store_upload(
+        db=db,
+        storage=resources.file_storage,
+        caller=caller,
+        upload=file,
+        upload_id=upload_id or uuid4(),
+    )
+    return UploadResponse(file_key=file_key)
+
+
+@router.get("/files/{file_key}", response_class=FileResponse)
+async def download_file(
+    file_key: FileKey, db: DatabaseSession, caller: CurrentCaller, resources: AppResources
+) -> FileResponse:
+    stored_file = await get_readable_file(db=db, caller=caller, file_key=file_key)
+    path = resources.file_storage.get_path(stored_file.key)
+    return FileResponse(path, media_type=stored_file.content_type)
