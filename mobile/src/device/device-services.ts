@@ -93,9 +93,7 @@ export interface Notifications {
 export type FileSource = 'camera' | 'library' | 'document';
 
 export type PickResult =
-  | { status: 'picked'; uri: string }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface FileInfo {
   byteCount: number;
@@ -125,7 +123,11 @@ export interface FileStore {
   /** Resolves for every HTTP status and rejects on a network error. */
   uploadStoredFile: (request: UploadRequest) => Promise<{ status: number; body: string }>;
   /** Writes a downloaded file to the cache directory and returns its URI. */
-  cacheFile: (file: { fileName: string; contentType: string; bytes: Uint8Array }) => Promise<string>;
+  cacheFile: (file: {
+    fileName: string;
+    contentType: string;
+    bytes: Uint8Array;
+  }) => Promise<string>;
   /** Opens a cached file in the system viewer. */
   openFile: (uri: string, contentType: string) => Promise<void>;
   /** Deletes every stored, picked and cached file. */

@@ -16,4 +16,22 @@ import { settings } from './settings';
 import { teams } from './teams';
 import { tours } from './tours';
 
-export const es = { attendance, auth, changes, common, errors, history, home, live, medical, members, players, responses, rosterImport, sessions, settings, teams, tours,  };
+export const es = {
+  attendance,
+  auth,
+  changes,
+  common,
+  errors,
+  history,
+  home,
+  live,
+  medical,
+  members,
+  players,
+  responses,
+  rosterImport,
+  sessions,
+  settings,
+  teams,
+  tours,
+};

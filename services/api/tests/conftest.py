@@ -1,0 +1,112 @@
+import os
+
+import pytest
+from sqlalchemy import text
+
+from dev.api.database import create_database, drop_database
+from dev.api.notifier import RecordingNotifier
+from dev.api.settings import build_database_url
+from ruckcall.app import create_app
+from ruckcall.auth import passwords
+from ruckcall.database import migrate_database
+from ruckcall.files.storage import DirectoryFileStorage
+from ruckcall.members.roles import Role
+from ruckcall.models import Model
+from ruckcall.settings import Settings
+from tests.support.api_client import ApiClient
+from tests.support.division_factory import DivisionFactory
+from tests.support.mailbox import Mailbox, RecordingMailer
+
+
+@pytest.fixture(scope="session")
+def settings():
+    database_url = build_database_url(f"ruckcall_test_{os.getpid()}")
+    create_database(database_url)
+    migrate_database(database_url)
+    yield Settings(
+        database_url=database_url, jwt_secret="s" * 32, public_url="https://club.example.com"
+    )
+    drop_database(database_url)
+
+
+@pytest.fixture(autouse=True)
+def lower_hash_cost(monkeypatch):
+    monkeypatch.setattr(passwords, "HASH_COST", 4)
+
+
+@pytest.fixture
+def upload_directory(tmp_path):
+    return tmp_path
+
+
+@pytest.fixture
+async def app(settings, upload_directory):
+    """The app on an empty database. Transactions really commit, and no job runs by itself."""
+    storage = DirectoryFileStorage(upload_directory)
+    app = create_app(settings, RecordingMailer(), RecordingNotifier(), storage)
+    yield app
+    engine = app.state.resources.database.engine
+    tables = reversed(Model.metadata.sorted_tables)
+    async with engine.begin() as connection:
+        await connection.execute(text(";".join(f"DELETE FROM {table}" for table in tables)))
+    await engine.dispose()
+
+
+@pytest.fixture
+def resources(app):
+    return app.state.resources
+
+
+@pytest.fixture
+def mailbox(resources):
+    return Mailbox(resources)
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return ApiClient(app)
+
+
+@pytest.fixture
+async def division(app):
+    return await DivisionFactory.create_division(app)
+
+
+@pytest.fixture
+async def other_division(app):
+    return await DivisionFactory.create_division(app, name="U9")
+
+
+@pytest.fixture
+async def admin_client(division):
+    return await division.create_client(Role.ADMIN)
+
+
+@pytest.fixture
+async def head_coach_client(division):
+    return await division.create_client(Role.HEAD_COACH)
+
+
+@pytest.fixture
+async def coach_client(division):
+    return await division.create_client(Role.COACH)
+
+
+@pytest.fixture
+async def family_client(division):
+    return await division.create_client(Role.FAMILY)
+
+
+@pytest.fixture
+async def player(division):
+    return await division.create_player(name="Eli Novak")
+
+
+@pytest.fixture
+async def linked_player(division, family_client):
+    return await division.create_player(name="Finn Doyle", parents=[family_client.member])
+
+
+@pytest.fixture
+async def training_session(division):
+    return await division.create_training_session()

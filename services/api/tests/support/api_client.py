@@ -1,0 +1,42 @@
+from uuid import uuid4
+
+import httpx2
+from fastapi.encoders import jsonable_encoder
+
+from ruckcall.clock import get_current_time
+
+
+def build_outbox_item(payload, created_at=None):
+    return {"id": uuid4(), "createdAt": created_at or get_current_time(), "payload": payload}
+
+
+class ApiClient(httpx2.AsyncClient):
+    """Calls the app in process as `member`. JSON bodies can hold UUIDs and datetimes."""
+
+    def __init__(self, app, member=None, token=None):
+        super().__init__(
+            transport=httpx2.ASGITransport(app),
+            base_url="https://club.example.com",
+            headers={"Authorization": f"Bearer {token}"} if token else {},
+            trust_env=False,
+        )
+        self.member = member
+
+    def build_request(self, *args, json=None, **kwargs):
+        return super().build_request(*args, json=jsonable_encoder(json), **kwargs)
+
+    async def get_changes(self, since=None):
+        response = await self.get("/sync", params={} if since is None else {"since": since})
+        return response.raise_for_status().json()
+
+    async def get_training_session(self, session_id):
+        response = await self.get(f"/sessions/{session_id}")
+        return response.raise_for_status().json()
+
+    async def send_items(self, items):
+        response = await self.post("/outbox", json={"items": items})
+        return response.raise_for_status().json()["results"]
+
+    async def send_mutation(self, payload, created_at=None):
+        [result] = await self.send_items([build_outbox_item(payload, created_at)])
+        return result
