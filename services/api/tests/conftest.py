@@ -3,7 +3,7 @@ import os
 import pytest
 from sqlalchemy import text
 
-from dev.api.database import create_database, drop_database
+from dev.api.database import connect_to_server, create_database, drop_database
 from dev.api.notifier import RecordingNotifier
 from dev.api.settings import build_database_url
 from ruckcall.app import create_app
@@ -20,8 +20,12 @@ from tests.support.mailbox import Mailbox, RecordingMailer
 
 @pytest.fixture(scope="session")
 def settings():
-    database_url = build_database_url(f"ruckcall_test_{os.getpid()}")
+    database_name = f"ruckcall_test_{os.getpid()}"
+    database_url = build_database_url(database_name)
     create_database(database_url)
+    with connect_to_server(database_url) as connection:
+        # The database is disposable, so a commit need not wait for the disk.
+        connection.execute(text(f"ALTER DATABASE {database_name} SET synchronous_commit = off"))
     migrate_database(database_url)
     yield Settings(
         database_url=database_url, jwt_secret="s" * 32, public_url="https://club.example.com"
@@ -34,22 +38,33 @@ def lower_hash_cost(monkeypatch):
     monkeypatch.setattr(passwords, "HASH_COST", 4)
 
 
-@pytest.fixture
-def upload_directory(tmp_path):
-    return tmp_path
+@pytest.fixture(scope="session")
+def upload_directory(tmp_path_factory):
+    return tmp_path_factory.mktemp("uploads")
 
 
-@pytest.fixture
-async def app(settings, upload_directory):
-    """The app on an empty database. Transactions really commit, and no job runs by itself."""
+@pytest.fixture(scope="session")
+async def shared_app(settings, upload_directory):
+    """One app for the whole run, so that its routes, statements and connections are built once."""
     storage = DirectoryFileStorage(upload_directory)
     app = create_app(settings, RecordingMailer(), RecordingNotifier(), storage)
     yield app
-    engine = app.state.resources.database.engine
+    await app.state.resources.database.engine.dispose()
+
+
+@pytest.fixture
+async def app(shared_app, upload_directory):
+    """The app on an empty database. Transactions really commit, and no job runs by itself."""
+    yield shared_app
+    resources = shared_app.state.resources
+    resources.mailer.emails = []
+    resources.mailer.error = None
+    resources.notifier.calls = []
+    for path in upload_directory.iterdir():
+        path.unlink()
     tables = reversed(Model.metadata.sorted_tables)
-    async with engine.begin() as connection:
+    async with resources.database.engine.begin() as connection:
         await connection.execute(text(";".join(f"DELETE FROM {table}" for table in tables)))
-    await engine.dispose()
 
 
 @pytest.fixture
@@ -110,3 +125,8 @@ async def linked_player(division, family_client):
 @pytest.fixture
 async def training_session(division):
     return await division.create_training_session()
+
+
+@pytest.fixture
+async def tour(division):
+    return await division.create_tour()

@@ -5,6 +5,8 @@ from fastapi.encoders import jsonable_encoder
 
 from ruckcall.clock import get_current_time
 
+PNG_CONTENT = b"\x89PNG\r\n\x1a\n" + bytes(24)
+
 
 def build_outbox_item(payload, created_at=None):
     return {"id": uuid4(), "createdAt": created_at or get_current_time(), "payload": payload}
@@ -40,3 +42,23 @@ class ApiClient(httpx2.AsyncClient):
     async def send_mutation(self, payload, created_at=None):
         [result] = await self.send_items([build_outbox_item(payload, created_at)])
         return result
+
+    async def apply_mutation(self, payload):
+        """Send a mutation that the test requires to succeed."""
+        result = await self.send_mutation(payload)
+        assert result["status"] == "applied", result
+
+    async def get_revision(self):
+        return (await self.get_changes())["revision"]
+
+    async def get_roster(self):
+        return (await self.get_changes())["roster"]
+
+    async def get_tour(self, tour_id):
+        tours = (await self.get_changes())["tours"]
+        return {tour["id"]: tour for tour in tours}[str(tour_id)]
+
+    async def upload_file(self, content=PNG_CONTENT, **form_fields):
+        """Upload `content` and return its file key."""
+        response = await self.post("/files", files={"file": content}, data=form_fields)
+        return response.raise_for_status().json()["fileKey"]
