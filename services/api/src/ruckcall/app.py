@@ -23,7 +23,9 @@ from ruckcall.settings import Settings
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
-BODY_LIMIT_BY_PATH = {"/files": MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES}
+# The import routes check their own lower limit, so that its refusal has a specific error code.
+UPLOAD_PATHS = ("/files", "/players/import", "/players/import/preview")
+BODY_LIMIT_BY_PATH = dict.fromkeys(UPLOAD_PATHS, MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
 
 
 def create_app(

@@ -35,6 +35,13 @@ class ErrorCode(StrEnum):
     UNKNOWN_DOCUMENT_KIND = auto()
     RECEIPT_ALREADY_REVIEWED = auto()
     CURRENCY_LOCKED = auto()
+    ROSTER_EMPTY = auto()
+    ROSTER_TOO_LARGE = auto()
+    ROSTER_TOO_MANY_ROWS = auto()
+    ROSTER_WORKBOOK_TOO_LARGE = auto()
+    ROSTER_LEGACY_WORKBOOK = auto()
+    ROSTER_UNSUPPORTED_FORMAT = auto()
+    ROSTER_MALFORMED = auto()
 
 
 class ErrorResponse(Schema):
