@@ -61,8 +61,7 @@ async def export_attendance(
     output = io.StringIO()
     # Quoting all text keeps a name in one cell in programs that split on several delimiters.
     writer = csv.writer(output, delimiter=export_format.delimiter, quoting=csv.QUOTE_NONNUMERIC)
-    dates = [f"{session.local_starts_at:%Y-%m-%d %H:%M}" for session in sessions]
-    writer.writerow([*export_format.headers, *dates])
+    writer.writerow([*export_format.headers, *(session.local_date for session in sessions)])
     writer.writerows(
         build_player_row(player, sessions)
         for player in await list_players(db=db, division_id=division_id)

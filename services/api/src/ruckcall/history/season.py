@@ -1,7 +1,7 @@
 """Selects the sessions that attendance figures are computed from."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -23,7 +23,7 @@ MAX_SEASON_DURATION = relativedelta(months=12)
 class SeasonSession:
     id: UUID
     starts_at: datetime
-    local_starts_at: datetime
+    local_date: date
     is_in_progress: bool
     arrived_player_ids: frozenset[UUID]
     absent_player_ids: frozenset[UUID]
@@ -40,9 +40,8 @@ class SeasonSession:
 
 def slice_after_last_break(sessions: list[SeasonSession]) -> list[SeasonSession]:
     # Local dates keep a break of exactly 8 weeks from losing an hour to a clock change.
-    dates = [session.local_starts_at.date() for session in sessions]
     for index in reversed(range(1, len(sessions))):
-        if dates[index] - dates[index - 1] >= MIN_SEASON_BREAK:
+        if sessions[index].local_date - sessions[index - 1].local_date >= MIN_SEASON_BREAK:
             return sessions[index:]
     return sessions
 
@@ -77,7 +76,7 @@ async def list_season_sessions(*, db: AsyncSession, division_id: UUID) -> list[S
         SeasonSession(
             id=session.id,
             starts_at=session.starts_at,
-            local_starts_at=session.starts_at.astimezone(time_zone),
+            local_date=session.starts_at.astimezone(time_zone).date(),
             is_in_progress=session.status in OPEN_STATUSES and session.starts_at >= start_of_today,
             arrived_player_ids=frozenset(arrived_ids),
             absent_player_ids=frozenset(absent_ids or ()),
