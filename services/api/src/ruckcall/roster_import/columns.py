@@ -1,13 +1,12 @@
 """Finds a table's header row and assigns a field to each column."""
 
+from ruckcall.roster_import.contact_columns import assign_contact_fields
 from ruckcall.roster_import.headers import recognize_headers
 from ruckcall.roster_import.inference import has_typed_value, infer_fields
 from ruckcall.roster_import.limits import SAMPLE_ROW_COUNT
 from ruckcall.roster_import.schemas import (
-    EMAIL_FIELDS,
     MULTILINE_FIELDS,
     NAME_FIELDS,
-    PHONE_FIELDS,
     ImportColumn,
     ImportColumnMapping,
     ImportField,
@@ -17,16 +16,17 @@ from ruckcall.roster_import.table import TableRow
 NO_HEADER = TableRow(number=0, cells=[])
 MAX_EXCERPT_LENGTH = 120
 REPEATABLE_FIELDS = (ImportField.BIRTH_YEAR, ImportField.NON_PLAYER, *MULTILINE_FIELDS)
-NUMBERED_FIELDS = {ImportField.EMAIL_1: EMAIL_FIELDS, ImportField.PHONE_1: PHONE_FIELDS}
+CONTACT_FIELDS = (ImportField.EMAIL_1, ImportField.PHONE_1)
 
 
 def score_header_row(row: TableRow) -> int:
     """Return the number of recognized fields, or 0 for a data row that mentions an "allergy"."""
     fields = {field for field in recognize_headers(row.cells) if field}
+    has_name_field = not fields.isdisjoint(NAME_FIELDS)
     if len(fields) > 1:
-        is_header = not fields.isdisjoint(NAME_FIELDS) or not has_typed_value(row)
+        is_header = has_name_field or not has_typed_value(row)
     else:
-        is_header = not fields.isdisjoint(NAME_FIELDS) and not has_typed_value(row)
+        is_header = has_name_field and not has_typed_value(row)
     return len(fields) if is_header else 0
 
 
@@ -53,19 +53,20 @@ def find_header_row(rows: list[TableRow], row_number: int | None) -> TableRow:
 
 
 def detect_fields(header_row: TableRow, data_rows: list[TableRow]) -> dict[int, ImportField]:
-    """Return the fields by column index. Emails and phones are numbered from left to right."""
+    """Return the fields by column index. Only REPEATABLE_FIELDS get more than one column."""
     fields = recognize_headers(header_row.cells)
     if not any(fields):
         fields = infer_fields(data_rows[:SAMPLE_ROW_COUNT])
-    field_by_index: dict[int, ImportField] = {}
-    for index, field in enumerate(fields):
-        if field is None:
-            continue
-        for candidate in NUMBERED_FIELDS.get(field, (field,)):
-            if candidate in REPEATABLE_FIELDS or candidate not in field_by_index.values():
-                field_by_index[index] = candidate
-                break
-    return field_by_index
+    email_headers, phone_headers = (
+        {index: header_row.get_cell(index) for index, field in enumerate(fields) if field == kind}
+        for kind in CONTACT_FIELDS
+    )
+    return assign_contact_fields(email_headers, phone_headers) | {
+        index: field
+        for index, field in enumerate(fields)
+        if field and field not in CONTACT_FIELDS
+        if field in REPEATABLE_FIELDS or index == fields.index(field)
+    }
 
 
 def count_detected_fields(rows: list[TableRow]) -> int:

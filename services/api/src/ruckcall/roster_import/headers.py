@@ -51,6 +51,8 @@ EXCLUDED_CONTACT_PATTERN = re.compile(
 NUMBERED_PLAYER_PATTERN = re.compile(rf"{PLAYER} ?\d+", re.IGNORECASE)
 # These mean the first name when the table also has a last name column.
 GENERIC_NAME_PATTERN = re.compile(f"{PLAYER}?(names?|nombres?){PLAYER}?")
+# These mean the school year or the season when the table also has a birth date column.
+GENERIC_YEAR_KEYS = {"year", "ano", "anio", "clase"}
 
 
 def build_header_key(header: str) -> str:
@@ -73,9 +75,13 @@ def recognize_header(header: str) -> ImportField | None:
 
 
 def recognize_headers(headers: list[str]) -> list[ImportField | None]:
+    """Return a field per header, with generic headers interpreted by the other columns."""
     fields = [recognize_header(header) for header in headers]
-    if ImportField.LAST_NAME in fields and ImportField.FIRST_NAME not in fields:
-        for index, header in enumerate(headers):
-            if fields[index] and GENERIC_NAME_PATTERN.fullmatch(build_header_key(header)):
-                fields[index] = ImportField.FIRST_NAME
+    lacks_first_name = ImportField.LAST_NAME in fields and ImportField.FIRST_NAME not in fields
+    for index, header in enumerate(headers):
+        key = build_header_key(header) if fields[index] else ""
+        if lacks_first_name and GENERIC_NAME_PATTERN.fullmatch(key):
+            fields[index] = ImportField.FIRST_NAME
+        elif key in GENERIC_YEAR_KEYS and fields.count(ImportField.BIRTH_YEAR) > 1:
+            fields[index] = None
     return fields

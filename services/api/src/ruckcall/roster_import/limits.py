@@ -1,6 +1,7 @@
 MAX_ROSTER_BYTES = 2 * 1024 * 1024
 # A sheet of MAX_ROW_COUNT rows and MAX_COLUMN_COUNT columns is about half of this as XML.
 MAX_UNCOMPRESSED_BYTES = 10 * 1024 * 1024
+MAX_COMPRESSION_RATIO = 100
 # Excludes blank rows, the header and the title rows above it.
 MAX_ROW_COUNT = 1000
 MAX_COLUMN_COUNT = 100

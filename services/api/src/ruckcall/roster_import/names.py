@@ -5,6 +5,8 @@ from ruckcall.roster_import.normalization import build_match_key
 LOWERCASE_PARTICLES = {"da", "de", "del", "der", "la", "las", "los", "van", "von", "y"}
 SUFFIXES = {"jr", "sr", "ii", "iii", "iv"}
 MAX_INITIALS_LENGTH = 2
+# The number or bullet of a list that was pasted from a message.
+LIST_MARKER_PATTERN = re.compile(r"^(\d+ ?[.)-]+|[-*•] )")
 # An email address, a spreadsheet error such as #REF!, or an undecodable character.
 INVALID_NAME_PATTERN = re.compile(r"\w@\w|^#|\ufffd")
 
@@ -25,7 +27,7 @@ def normalize_case(name: str) -> str:
 
 def parse_name(text: str) -> str:
     """Return "Tomás Núñez" for that text and for "NÚÑEZ, Tomás"."""
-    parts = text.replace("\u2019", "'").strip(", ").split(",")
+    parts = LIST_MARKER_PATTERN.sub("", text).replace("\u2019", "'").strip(", ").split(",")
     if INVALID_NAME_PATTERN.search(text) or not all(any(map(str.isalpha, part)) for part in parts):
         raise ValueError("text is not a name")
     suffixes = [parts.pop()] if build_match_key(parts[-1]) in SUFFIXES else []

@@ -105,7 +105,7 @@ class RowParser:
             return None
 
     def _parse_name(self) -> str | None:
-        if not self.name_cell.text:
+        if not (self.get_cells(ImportField.NAME) or self.get_cells(ImportField.FIRST_NAME)):
             self.problems.append(self.name_cell.build_problem(ImportProblemCode.MISSING_NAME))
             return None
         if self._parse_value(ImportField.NAME, self.name_cell) is None:

@@ -7,6 +7,7 @@ from pydantic import TypeAdapter
 
 from ruckcall.players.models import BloodType
 from ruckcall.roster_import.birth_years import parse_birth_year
+from ruckcall.roster_import.limits import MAX_FAMILY_CONTACT_COUNT
 from ruckcall.roster_import.normalization import build_match_key
 from ruckcall.roster_import.schemas import PHONE_FIELDS, ImportField, ImportProblemCode
 from ruckcall.schemas import EmailAddress, Label, LongText, Name, PhoneNumber, ShortText
@@ -14,7 +15,7 @@ from ruckcall.schemas import EmailAddress, Label, LongText, Name, PhoneNumber, S
 FieldValue = str | int
 
 PLACEHOLDER_PATTERN = re.compile(
-    "|na|nan|null|nil|no|none|noneknown|unknown|tbc|tbd"
+    "|n|na|nan|null|nil|no|false|none|noneknown|unknown|tbc|tbd"
     "|sd|sindatos?|ningun[oa]|notiene|nosabe|desconocido"
 )
 LEVEL_PATTERN = re.compile(r"(?:level|nivel)? ?0?([1-5])(?:[.,]0+|/5)?", re.IGNORECASE)
@@ -58,9 +59,11 @@ def parse_blood_type(text: str) -> BloodType:
 
 def parse_emails(text: str) -> list[str]:
     """Return the addresses in `text`. A space separates only after a complete address."""
-    separated_text = re.sub(r"(@\S+) (?:(?:and|y|-) )?", r"\1;", text.lower())
-    addresses = (part.strip().removeprefix("mailto:") for part in re.split("[;,/]", separated_text))
-    return [EMAIL_ADAPTER.validate_python(address) for address in addresses if address]
+    separated_text = re.sub(r"(@[^@\s]+) (?:(?:and|y|-) )?", r"\1;", text.lower())
+    parts = (part.strip().removeprefix("mailto:") for part in re.split("[;,/]", separated_text))
+    # Validation is slow, and one address over the limit is enough to reject the row.
+    addresses = [part for part in dict.fromkeys(parts) if part][: MAX_FAMILY_CONTACT_COUNT + 1]
+    return [EMAIL_ADAPTER.validate_python(address) for address in addresses]
 
 
 # Each parser raises ValueError, which is reported with the code beside it.

@@ -9,7 +9,7 @@ from itertools import islice
 from zipfile import ZipFile
 
 from openpyxl import load_workbook
-from openpyxl.cell.read_only import EMPTY_CELL, ReadOnlyCell
+from openpyxl.cell.read_only import ReadOnlyCell
 from openpyxl.utils.escape import unescape
 from openpyxl.worksheet.worksheet import Worksheet
 from openpyxl.xml.constants import ARC_WORKBOOK, MAX_ROW
@@ -24,6 +24,8 @@ from ruckcall.errors import (
 from ruckcall.roster_import.columns import count_detected_fields
 from ruckcall.roster_import.limits import (
     MAX_COLUMN_COUNT,
+    MAX_COMPRESSION_RATIO,
+    MAX_ROSTER_BYTES,
     MAX_SHEET_COUNT,
     MAX_UNCOMPRESSED_BYTES,
     SAMPLE_ROW_COUNT,
@@ -32,13 +34,19 @@ from ruckcall.roster_import.normalization import clean_cell
 from ruckcall.roster_import.table import Table, TableRow, collect_rows
 
 
+def require_size_limit(expanded_size: int, max_size: int) -> None:
+    if expanded_size > max_size:
+        detail = f"the workbook expands to at least {expanded_size} bytes; the limit is {max_size}"
+        raise ContentTooLargeError(ErrorCode.ROSTER_WORKBOOK_TOO_LARGE, detail)
+
+
 def validate_archive(content: bytes) -> None:
     """Check the declared sizes, which suffices because ZipFile never reads past them."""
     with ZipFile(io.BytesIO(content)) as archive:
-        byte_count = sum(entry.file_size for entry in archive.infolist())
-        if byte_count > MAX_UNCOMPRESSED_BYTES:
-            detail = f"file expands to {byte_count} bytes; the limit is {MAX_UNCOMPRESSED_BYTES}"
-            raise ContentTooLargeError(ErrorCode.ROSTER_WORKBOOK_TOO_LARGE, detail)
+        require_size_limit(
+            sum(entry.file_size for entry in archive.infolist()),
+            min(MAX_UNCOMPRESSED_BYTES, len(content) * MAX_COMPRESSION_RATIO),
+        )
         if ARC_WORKBOOK not in archive.namelist():
             detail = f"file is a ZIP archive without {ARC_WORKBOOK}"
             raise UnsupportedMediaTypeError(ErrorCode.ROSTER_UNSUPPORTED_FORMAT, detail)
@@ -58,13 +66,19 @@ def format_cell(cell: ReadOnlyCell) -> str:
 
 
 def iterate_rows(sheet: Worksheet) -> Iterator[TableRow]:
-    # Explicit bounds override the dimensions in the file, which some exporters get wrong.
-    rows = sheet.iter_rows(max_row=MAX_ROW, max_col=MAX_COLUMN_COUNT)
-    for row_number, row in enumerate(rows, start=1):
-        if row.count(EMPTY_CELL) < len(row):
-            cells = [format_cell(cell) for cell in row]
-            if any(cells):
-                yield TableRow(row_number, cells)
+    # Some exporters declare wrong dimensions, which would hide rows.
+    sheet.reset_dimensions()
+    text_size = 0
+    for row_number, row in enumerate(sheet.iter_rows(max_row=MAX_ROW), start=1):
+        cells = []
+        # Bounds the sheet's size as CSV, since many cells can refer to one long shared string.
+        text_size += len(row)
+        for cell in row[:MAX_COLUMN_COUNT]:
+            text_size += len(str(cell.value or ""))
+            require_size_limit(text_size, MAX_ROSTER_BYTES)
+            cells.append(format_cell(cell))
+        if any(cells):
+            yield TableRow(row_number, cells + [""] * (MAX_COLUMN_COUNT - len(cells)))
 
 
 def score_sheet(sheet: Worksheet) -> tuple[int, bool]:
