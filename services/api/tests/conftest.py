@@ -1,6 +1,7 @@
 import os
 
 import pytest
+import structlog
 from sqlalchemy import text
 
 from dev.api.database import connect_to_server, create_database, drop_database
@@ -16,6 +17,12 @@ from ruckcall.settings import Settings
 from tests.support.api_client import ApiClient
 from tests.support.division_factory import DivisionFactory
 from tests.support.mailbox import Mailbox, RecordingMailer
+
+
+def pytest_configure():
+    # The default renderer prints every frame's locals, which takes over 30 seconds per exception.
+    renderer = structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+    structlog.configure(processors=[renderer])
 
 
 @pytest.fixture(scope="session")
