@@ -16,7 +16,7 @@ from ruckcall.players.models import PlayerModel
 from ruckcall.queries import get_in_division, select_json_array, select_schema_columns
 from ruckcall.responses.models import ResponseModel
 from ruckcall.responses.schemas import SessionResponse
-from ruckcall.teams.models import TeamModel, TeamPlayerModel
+from ruckcall.teams.models import BibColor, TeamModel, TeamPlayerModel
 from ruckcall.teams.schemas import Team, TeamPlayer
 from ruckcall.training_sessions.models import BlockModel, SessionStatus, TrainingSessionModel
 from ruckcall.training_sessions.schemas import Block, TrainingSession, TrainingSessionPage
@@ -94,6 +94,8 @@ async def restrict_to_family(
         session.responses = [row for row in session.responses if row.player_id in child_ids]
         session.attendance = [row for row in session.attendance if row.player_id in child_ids]
         session.teams = session.teams if session.teams_published else []
+        # The stored order can be that of the level bands.
+        session.teams.sort(key=lambda team: list(BibColor).index(team.name))
         session.teams_updated_by_member_id = None
         session.teams_updated_at = None
         for team in session.teams:
