@@ -52,6 +52,8 @@ class ReplaceTeams(Schema):
 
     @model_validator(mode="after")
     def require_unique_values(self) -> Self:
+        if len({team.id for team in self.teams}) != len(self.teams):
+            raise ValueError("team ids must be unique")
         if len({team.name for team in self.teams}) != len(self.teams):
             raise ValueError("team names must be unique")
         if len(set(self.player_ids)) != len(self.player_ids):

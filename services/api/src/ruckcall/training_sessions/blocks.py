@@ -50,7 +50,7 @@ async def advance_block(*, context: MutationContext, mutation: AdvanceBlock) -> 
         if session.status == SessionStatus.LIVE:
             return
         session.status = SessionStatus.LIVE
-        session.started_at = context.occurred_at
+        session.started_at = advanced_at = context.occurred_at
     else:
         from_block = next((block for block in blocks if block.id == mutation.from_block_id), None)
         if from_block is None:
@@ -59,10 +59,11 @@ async def advance_block(*, context: MutationContext, mutation: AdvanceBlock) -> 
             raise ConflictError(ErrorCode.BLOCK_NOT_STARTED, f"block {from_block.id} is pending")
         if from_block.ended_at is not None:
             return
-        from_block.ended_at = context.occurred_at
+        # A phone with a slow clock can report a time before the block's start.
+        from_block.ended_at = advanced_at = max(context.occurred_at, from_block.started_at)
 
     if next_block := next((block for block in blocks if block.started_at is None), None):
-        next_block.started_at = context.occurred_at
+        next_block.started_at = advanced_at
     await stamp_aggregates(context=context, sessions=[session])
 
 
