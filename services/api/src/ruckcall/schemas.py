@@ -1,5 +1,6 @@
 """The Pydantic base class and the field types that the domain schemas share."""
 
+import re
 from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Annotated, Any, TypeVar
@@ -8,6 +9,7 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     EmailStr,
     Field,
@@ -16,6 +18,8 @@ from pydantic import (
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+
+AMOUNT_PATTERN = r"^\d{1,12}(\.\d{1,2})?$"
 
 SCHEMA_CONFIG = ConfigDict(
     alias_generator=to_camel,
@@ -46,6 +50,12 @@ def require_unique_labels(labels: list[str]) -> list[str]:
     return labels
 
 
+def require_amount_string(value: object) -> str:
+    if not isinstance(value, str) or not re.fullmatch(AMOUNT_PATTERN, value, re.ASCII):
+        raise ValueError(f"an amount must be a string that matches {AMOUNT_PATTERN}")
+    return value
+
+
 def is_none(value: Any) -> bool:
     return value is None
 
@@ -69,9 +79,9 @@ Revision = Annotated[int, Field(ge=0, lt=2**53)]
 Money = Annotated[
     Decimal,
     PlainSerializer(lambda amount: f"{amount:.2f}", return_type=str, when_used="json"),
-    WithJsonSchema({"type": "string", "pattern": r"^\d{1,12}(\.\d{1,2})?$"}),
+    WithJsonSchema({"type": "string", "pattern": AMOUNT_PATTERN}),
 ]
-PositiveMoney = Annotated[Money, Field(gt=0, max_digits=14, decimal_places=2)]
+PositiveMoney = Annotated[Money, Field(gt=0), BeforeValidator(require_amount_string)]
 
 ValueT = TypeVar("ValueT")
 # A response field that is left out when the caller's role may not read it.

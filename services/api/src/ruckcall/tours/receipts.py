@@ -64,6 +64,8 @@ async def add_receipt(
 
 async def withdraw_receipt(*, context: MutationContext, mutation: WithdrawReceipt) -> None:
     tour, receipt = await get_receipt(context=context, receipt_id=mutation.receipt_id)
+    if tour.id != mutation.tour_id:
+        raise NotFoundError("receipt", receipt.id)
     if receipt.uploaded_by != context.caller.member_id:
         raise ForbiddenError(f"receipt {receipt.id} was uploaded by another member")
     require_pending(receipt)

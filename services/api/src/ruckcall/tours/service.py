@@ -39,20 +39,28 @@ async def create_tour(*, context: WriteContext, new_tour: NewTour) -> None:
 
 
 async def update_tour(*, context: WriteContext, tour_id: UUID, changes: TourChanges) -> None:
-    """Update the tour. Removing a document kind deletes the documents of that kind."""
     tour = await context.get_entity(TourModel, tour_id)
     has_receipts = await context.db.scalar(select(exists().where(ReceiptModel.tour_id == tour.id)))
     if has_receipts and changes.get("currency", tour.currency) != tour.currency:
         detail = f"tour {tour.id} has receipts in {tour.currency}"
         raise ConflictError(ErrorCode.CURRENCY_LOCKED, detail)
     tour.apply_changes(changes)
+    await update_document_kinds(context=context, tour=tour)
+    await stamp_aggregates(context=context, tours=[tour])
+
+
+async def update_document_kinds(*, context: WriteContext, tour: TourModel) -> None:
+    """Apply case changes in `tour.document_kinds`, and delete the documents of removed kinds."""
+    new_kinds = {kind.casefold(): kind for kind in tour.document_kinds}
+    documents = await context.db.scalars(select(TravelDocumentModel).filter_by(tour_id=tour.id))
+    for document in documents:
+        document.kind = new_kinds.get(document.kind.casefold(), document.kind)
     await delete_attachments(
         context=context,
         model=TravelDocumentModel,
         condition=(TravelDocumentModel.tour_id == tour.id)
         & TravelDocumentModel.kind.not_in(tour.document_kinds),
     )
-    await stamp_aggregates(context=context, tours=[tour])
 
 
 async def delete_tour(*, context: WriteContext, tour_id: UUID) -> None:
