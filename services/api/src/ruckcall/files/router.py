@@ -1,3 +1,4 @@
+from asyncio import to_thread
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -5,6 +6,7 @@ from fastapi import APIRouter, Form, UploadFile
 from fastapi.responses import FileResponse
 
 from ruckcall.auth.dependencies import CurrentCaller
+from ruckcall.errors import NotFoundError
 from ruckcall.files.schemas import FileKey, UploadResponse
 from ruckcall.files.service import get_readable_file, store_upload
 from ruckcall.resources import AppResources, DatabaseSession
@@ -36,4 +38,6 @@ async def download_file(
 ) -> FileResponse:
     stored_file = await get_readable_file(db=db, caller=caller, file_key=file_key)
     path = resources.file_storage.get_path(stored_file.key)
+    if not await to_thread(path.is_file):
+        raise NotFoundError("file", file_key)
     return FileResponse(path, media_type=stored_file.content_type)

@@ -22,12 +22,14 @@ from ruckcall.errors import (
 from ruckcall.files.models import StoredFileModel
 from ruckcall.files.storage import FileStorage
 from ruckcall.outbox.context import MutationContext
+from ruckcall.queries import require_row_limit
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 ALLOWED_CONTENT_TYPES = ("image/jpeg", "image/png", "application/pdf")
 SIGNATURE_BYTE_COUNT = 16
 # Long enough for a phone that lost its signal between the upload and the receipt.
 UNREFERENCED_FILE_LIFETIME = timedelta(days=90)
+MAX_UNREFERENCED_FILES_PER_MEMBER = 200
 
 
 async def detect_content_type(upload: UploadFile) -> str:
@@ -65,6 +67,13 @@ async def store_upload(
     )
     key = keys.one()
     if key == new_key:
+        await require_row_limit(
+            db,
+            StoredFileModel,
+            StoredFileModel.uploaded_by == caller.member_id,
+            StoredFileModel.expires_at.is_not(None),
+            max_row_count=MAX_UNREFERENCED_FILES_PER_MEMBER,
+        )
         await to_thread(storage.write_file, key, upload.file)
     return key
 

@@ -1,0 +1,50 @@
+from unittest.mock import DEFAULT, Mock
+
+import pytest
+import time_machine
+
+from ruckcall.files.jobs import delete_unreferenced_files
+from tests.support.mutations import build_create_receipt
+from tests.support.times import build_relative_time
+
+
+async def run_job(resources, elapsed_days):
+    with time_machine.travel(build_relative_time(days=elapsed_days)):
+        await delete_unreferenced_files(resources)
+
+
+@pytest.mark.parametrize(("elapsed_days", "is_retained"), [(89, True), (91, False)])
+async def test_unreferenced_file_is_deleted_after_90_days(
+    resources, family_client, upload_directory, elapsed_days, is_retained
+):
+    file_key = await family_client.upload_file()
+
+    await run_job(resources, elapsed_days)
+
+    assert (upload_directory / file_key).exists() == is_retained
+
+
+async def test_attached_file_is_retained(resources, coach_client, tour, player, upload_directory):
+    file_key = await coach_client.upload_file()
+    await coach_client.apply_mutation(build_create_receipt(tour, player, file_key))
+
+    await run_job(resources, elapsed_days=1000)
+
+    assert (upload_directory / file_key).exists()
+
+
+async def test_failed_deletion_blocks_no_other_file_and_is_retried(
+    resources, family_client, upload_directory, monkeypatch
+):
+    for _ in range(2):
+        await family_client.upload_file()
+    storage = resources.file_storage
+    delete_file = Mock(wraps=storage.delete_file, side_effect=[PermissionError, DEFAULT, DEFAULT])
+    monkeypatch.setattr(storage, "delete_file", delete_file)
+
+    file_counts = []
+    for _ in range(2):
+        await run_job(resources, elapsed_days=91)
+        file_counts.append(len(list(upload_directory.iterdir())))
+
+    assert file_counts == [1, 0]
