@@ -12,7 +12,7 @@ from ruckcall.auth.models import AuthSessionModel, MagicTokenModel, UserModel
 from ruckcall.auth.passwords import verify_password
 from ruckcall.auth.schemas import LoginRequest, SignInLinkRequest, SignInResponse
 from ruckcall.clock import get_current_time
-from ruckcall.divisions.revisions import stamp_aggregates
+from ruckcall.divisions.revisions import WriteContext, stamp_aggregates
 from ruckcall.emails.models import MAGIC_LINK_KINDS, EmailKind, QueuedEmailModel
 from ruckcall.emails.queue import enqueue_emails
 from ruckcall.errors import ErrorCode, NotFoundError, UnauthorizedError
@@ -64,8 +64,11 @@ async def sign_in_with_password(
     member = await find_active_membership(
         db=db, email=login.email, preferred_member_id=login.member_id
     )
+    # The lock makes a concurrent password change wait, and then end this auth session too.
     password_hash = await db.scalar(
-        select(UserModel.password_hash).where(UserModel.email == login.email.lower())
+        select(UserModel.password_hash)
+        .where(UserModel.email == login.email.lower())
+        .with_for_update(read=True)
     )
     if not await verify_password(login.password, password_hash) or member is None:
         raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
@@ -78,18 +81,29 @@ async def sign_in_with_magic_token(
     context, member = await consume_magic_token(db=db, token=token)
     await db.execute(insert(UserModel).values(email=member.email).on_conflict_do_nothing())
     user = (await db.scalars(select(UserModel).where(UserModel.email == member.email))).one()
-    is_invitation = member.status == MemberStatus.INVITED
-    if is_invitation:
-        member.user_id = user.id
-        member.status = MemberStatus.ACTIVE
-        await stamp_aggregates(context=context, roster=True)
+    if member.status == MemberStatus.INVITED:
+        await activate_member(context=context, member=member, user=user)
+        return start_auth_session(db=db, settings=settings, member=member, needs_welcome=True)
     return start_auth_session(
         db=db,
         settings=settings,
         member=member,
-        needs_welcome=is_invitation or user.password_hash is None,
+        needs_welcome=user.password_hash is None,
         password_reset_expires_at=context.now + SIGN_IN_LINK_LIFETIME,
     )
+
+
+async def activate_member(*, context: WriteContext, member: MemberModel, user: UserModel) -> None:
+    """Activate `member` with the name and phone that the user's other memberships share."""
+    other_member = await find_active_membership(
+        db=context.db, email=user.email, preferred_member_id=None
+    )
+    if other_member is not None:
+        member.display_name = other_member.display_name or member.display_name
+        member.phone = other_member.phone or member.phone
+    member.user_id = user.id
+    member.status = MemberStatus.ACTIVE
+    await stamp_aggregates(context=context, roster=True)
 
 
 async def request_sign_in_link(*, db: AsyncSession, link_request: SignInLinkRequest) -> None:

@@ -1,3 +1,4 @@
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -7,7 +8,13 @@ from ruckcall.resources import AppResources
 
 
 async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else ""
+    """Return the IPv4 address or the IPv6 network, since one IPv6 host can use a whole /64."""
+    host = request.client.host if request.client else ""
+    try:
+        address = IPv6Address(host)
+    except AddressValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((address, 64), strict=False))
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,0 +1,101 @@
+import asyncio
+
+import pytest
+from sqlalchemy import text
+
+from ruckcall.auth import service as auth_service
+from ruckcall.auth.passwords import verify_password
+from tests.support.accounts import (
+    build_signed_in_client,
+    create_second_membership,
+    get_error,
+    post_login,
+    post_magic_token,
+    receive_sign_in_token,
+)
+from tests.support.division_factory import PASSWORD
+
+
+async def post_password(client, new_password="new password", current_password=PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": new_password}
+    return await client.post("/auth/password", json=body)
+
+
+async def wait_until_blocked_or_done(database, task):
+    blocked_query = text(
+        "SELECT 1 FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    while not task.done():
+        async with database.read_sessions() as db:
+            if await db.scalar(blocked_query):
+                return
+
+
+async def test_new_password_replaces_the_previous_one(app, coach_client):
+    await post_password(coach_client, "new password")
+
+    assert (await post_login(app, coach_client.member.email, "new password")).status_code == 200
+    assert (await post_login(app, coach_client.member.email, PASSWORD)).status_code == 401
+
+
+@pytest.mark.parametrize("current_password", ["", "wrong password", "x" * 100])
+async def test_change_requires_the_current_password(coach_client, current_password):
+    response = await post_password(coach_client, current_password=current_password)
+
+    assert get_error(response) == (422, "wrong_password")
+
+
+@pytest.mark.parametrize(
+    ("new_password", "expected_status"),
+    [("x" * 7, 422), ("x" * 8, 204), ("ñ" * 36, 204), ("ñ" * 37, 422)],
+)
+async def test_password_has_8_characters_to_72_bytes(coach_client, new_password, expected_status):
+    assert (await post_password(coach_client, new_password)).status_code == expected_status
+
+
+async def test_change_keeps_the_current_sign_in(coach_client):
+    await post_password(coach_client)
+
+    assert (await coach_client.get("/account")).status_code == 200
+
+
+async def test_change_ends_other_sign_ins_in_every_division(division, other_division, coach_client):
+    tablet_client = await division.sign_in_member(coach_client.member)
+    second_member = await create_second_membership(other_division, coach_client.member, "family")
+    second_client = await other_division.sign_in_member(second_member)
+
+    await post_password(coach_client)
+
+    assert get_error(await tablet_client.get("/account")) == (401, "token_revoked")
+    assert get_error(await second_client.get("/account")) == (401, "token_revoked")
+
+
+async def test_change_keeps_other_users_signed_in(coach_client, family_client):
+    await post_password(coach_client)
+
+    assert (await family_client.get("/account")).status_code == 200
+
+
+async def test_change_invalidates_unused_sign_in_links(app, mailbox, coach_client):
+    token = await receive_sign_in_token(app, mailbox, coach_client.member.email)
+
+    await post_password(coach_client)
+
+    assert (await post_magic_token(app, token)).status_code == 401
+
+
+async def test_change_ends_a_concurrent_login_with_the_previous_password(
+    app, resources, coach_client, monkeypatch
+):
+    async def verify_during_change(password, password_hash):
+        change_task = task_group.create_task(post_password(coach_client))
+        await wait_until_blocked_or_done(resources.database, change_task)
+        return await verify_password(password, password_hash)
+
+    monkeypatch.setattr(auth_service, "verify_password", verify_during_change)
+
+    async with asyncio.TaskGroup() as task_group:
+        client = build_signed_in_client(app, await post_login(app, coach_client.member.email))
+
+    assert get_error(await client.get("/account")) == (401, "token_revoked")
