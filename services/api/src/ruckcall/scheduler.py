@@ -1,7 +1,8 @@
 """Background jobs. Every worker runs them, so each claims its rows with SKIP LOCKED."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager, suppress
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
@@ -24,13 +25,30 @@ INTERVAL_SECONDS_BY_JOB = {
 
 @asynccontextmanager
 async def run_scheduler(resources: Resources) -> AsyncIterator[None]:
+    """Run the jobs. On exit, cancel the running ones and wait for their cleanup."""
+    running_tasks: set[asyncio.Future[None]] = set()
+
+    async def run_job(job: Callable[[Resources], Awaitable[None]]) -> None:
+        task = asyncio.ensure_future(job(resources))
+        running_tasks.add(task)
+        task.add_done_callback(running_tasks.discard)
+        # APScheduler would log the cancellation at shutdown as a failed job.
+        with suppress(asyncio.CancelledError):
+            await task
+
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
         scheduler.add_job(
-            job, "interval", [resources], seconds=interval_seconds, next_run_time=get_current_time()
+            run_job,
+            "interval",
+            args=[job],
+            name=job.__name__,
+            seconds=interval_seconds,
+            next_run_time=get_current_time(),
         )
     scheduler.start()
     try:
         yield
     finally:
         scheduler.shutdown()
+        await asyncio.gather(*running_tasks, return_exceptions=True)

@@ -1,4 +1,4 @@
-from asyncio import to_thread
+import asyncio
 from datetime import timedelta
 
 import structlog
@@ -21,13 +21,26 @@ MAX_RETRY_DELAY_SECONDS = 15 * 60
 
 async def deliver_queued_emails(resources: Resources) -> None:
     while True:
-        async with resources.database.write_sessions.begin() as db:
-            queued_email = await lease_next_email(db=db)
-        if queued_email is None:
-            return
-        outcome = await attempt_delivery(resources=resources, queued_email=queued_email)
-        async with resources.database.write_sessions.begin() as db:
-            await db.execute(outcome)
+        delivery = asyncio.create_task(deliver_next_email(resources))
+        try:
+            if not await asyncio.shield(delivery):
+                return
+        except asyncio.CancelledError:
+            # An email that is sent at shutdown but not recorded would be sent again.
+            await delivery
+            raise
+
+
+async def deliver_next_email(resources: Resources) -> bool:
+    """Attempt one delivery and record its outcome. Return False when no email is due."""
+    async with resources.database.write_sessions.begin() as db:
+        queued_email = await lease_next_email(db=db)
+    if queued_email is None:
+        return False
+    outcome = await attempt_delivery(resources=resources, queued_email=queued_email)
+    async with resources.database.write_sessions.begin() as db:
+        await db.execute(outcome)
+    return True
 
 
 async def lease_next_email(*, db: AsyncSession) -> QueuedEmailModel | None:
@@ -56,16 +69,18 @@ async def attempt_delivery(*, resources: Resources, queued_email: QueuedEmailMod
                 db=db, settings=resources.settings, queued_email=queued_email
             )
         if email:
-            await to_thread(resources.mailer.send_email, email)
+            await asyncio.to_thread(resources.mailer.send_email, email)
     except Exception as error:
         logger.exception("email_delivery_failed", email_id=str(queued_email.id))
         is_permanent = isinstance(error, RecipientRefusedError)
-        retry_at = get_current_time() + get_retry_delay(queued_email.attempt_count)
-        return (
-            update(QueuedEmailModel)
-            .where(QueuedEmailModel.id == queued_email.id)
-            .values(has_failed=True, next_attempt_at=None if is_permanent else retry_at)
-        )
+        # A refused invitation keeps its row, from which the member's state is `undelivered`.
+        if not is_permanent or queued_email.kind == EmailKind.INVITATION:
+            retry_at = get_current_time() + get_retry_delay(queued_email.attempt_count)
+            return (
+                update(QueuedEmailModel)
+                .where(QueuedEmailModel.id == queued_email.id)
+                .values(has_failed=True, next_attempt_at=None if is_permanent else retry_at)
+            )
     return delete(QueuedEmailModel).where(QueuedEmailModel.id == queued_email.id)
 
 

@@ -12,6 +12,10 @@ from ruckcall.settings import SmtpSettings
 SMTP_TIMEOUT_SECONDS = 20
 # Folding would split the long URL in List-Unsubscribe into encoded words.
 MESSAGE_POLICY = SMTP.clone(max_line_length=998)
+# Other 5xx replies to RCPT, such as 530 and 554, report a configuration error that can be fixed.
+INVALID_MAILBOX_STATUS_CODES = {501, 550, 551, 553}
+# The email package decodes RFC 2047 encoded words in a header value, line breaks included.
+ENCODED_WORD_PREFIX = "=?"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -24,7 +28,7 @@ class Email:
 
 
 class RecipientRefusedError(Exception):
-    """The SMTP server permanently refused the recipient, so a retry cannot succeed."""
+    """The recipient's address is undeliverable, so a retry cannot succeed."""
 
 
 class Mailer(Protocol):
@@ -40,6 +44,8 @@ class SmtpMailer:
         self._tls_context = ssl.create_default_context()
 
     def send_email(self, email: Email) -> None:
+        if ENCODED_WORD_PREFIX in email.recipient:
+            raise RecipientRefusedError
         settings = self._settings
         with closing(self._open_connection()) as connection:
             if settings.smtp_security == "starttls":
@@ -48,8 +54,12 @@ class SmtpMailer:
                 connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
             try:
                 connection.send_message(build_message(email, sender=settings.smtp_from))
+            except smtplib.SMTPNotSupportedError as error:
+                # The address is not ASCII and the server lacks SMTPUTF8.
+                raise RecipientRefusedError from error
             except smtplib.SMTPRecipientsRefused as error:
-                if all(status_code >= 500 for status_code, _ in error.recipients.values()):
+                [(status_code, _reply)] = error.recipients.values()
+                if status_code in INVALID_MAILBOX_STATUS_CODES:
                     raise RecipientRefusedError from error
                 raise
             # The email is accepted, so a failed QUIT must not cause a second delivery.
@@ -72,7 +82,8 @@ def build_message(email: Email, *, sender: str) -> EmailMessage:
     message.policy = MESSAGE_POLICY
     message["From"] = sender
     message["To"] = email.recipient
-    message["Subject"] = email.subject
+    message["Subject"] = email.subject.replace(ENCODED_WORD_PREFIX, "= ?")
+    message["Auto-Submitted"] = "auto-generated"
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
     if email.unsubscribe_url is not None:
