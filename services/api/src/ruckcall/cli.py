@@ -13,9 +13,22 @@ from ruckcall.database import Database, migrate_database
 from ruckcall.divisions.schemas import NewDivision
 from ruckcall.divisions.service import create_division
 from ruckcall.localization.language import Language
-from ruckcall.settings import DatabaseSettings
+from ruckcall.settings import DatabaseSettings, format_settings_error
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+def load_database_url() -> str:
+    try:
+        return DatabaseSettings().database_url
+    except ValidationError as error:
+        raise SystemExit(format_settings_error(error)) from error
+
+
+def format_option_error(error: ValidationError) -> str:
+    return "\n".join(
+        f"--{str(entry['loc'][0]).replace('_', '-')}: {entry['msg']}" for entry in error.errors()
+    )
 
 
 @contextmanager
@@ -23,8 +36,7 @@ def report_operator_errors() -> Iterator[None]:
     try:
         yield
     except ValidationError as error:
-        problems = [f"{entry['loc'][0]}: {entry['msg']}" for entry in error.errors()]
-        raise SystemExit("\n".join(problems)) from error
+        raise SystemExit(format_option_error(error)) from error
     except OperationalError as error:
         raise SystemExit(f"Cannot connect to DATABASE_URL: {error.orig}") from error
     except ProgrammingError as error:
@@ -35,12 +47,12 @@ def report_operator_errors() -> Iterator[None]:
 def run_migrations() -> None:
     """Create or upgrade the database schema."""
     with report_operator_errors():
-        migrate_database(DatabaseSettings().database_url)
+        migrate_database(load_database_url())
     typer.echo("The database schema is up to date.")
 
 
 async def commit_division(new_division: NewDivision) -> None:
-    database = Database(DatabaseSettings().database_url)
+    database = Database(load_database_url())
     try:
         async with database.write_sessions.begin() as db:
             await create_division(db=db, new_division=new_division)

@@ -22,7 +22,12 @@ def configure_logging() -> None:
         structlog.processors.ExceptionRenderer(format_exception),
         structlog.processors.JSONRenderer(),
     ]
-    structlog.configure(processors=processors, cache_logger_on_first_use=True)
+    structlog.configure(
+        processors=processors,
+        # One write per line, so that the lines of several workers do not interleave.
+        logger_factory=structlog.WriteLoggerFactory(),
+        cache_logger_on_first_use=True,
+    )
 
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(
@@ -34,3 +39,5 @@ def configure_logging() -> None:
     logging.getLogger("uvicorn").handlers = [handler]
     # Uvicorn's access log prints query strings, which carry the tokens of emailed links.
     logging.getLogger("uvicorn.access").disabled = True
+    # APScheduler warns of each run that it skips while a long email queue is being delivered.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
