@@ -5,6 +5,7 @@ import structlog
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from ruckcall.error_handlers import build_error_response
@@ -76,7 +77,10 @@ class RequestLogMiddleware:
             if status_code is None:
                 is_transient = isinstance(error, OperationalError | PoolTimeoutError | OSError)
                 response = build_error_response(
-                    503 if is_transient else 500, ErrorCode.SERVER_ERROR, "the request failed"
+                    Request(scope),
+                    503 if is_transient else 500,
+                    ErrorCode.SERVER_ERROR,
+                    "the request failed",
                 )
                 await response(scope, receive, send_and_record_status)
         logger.info(

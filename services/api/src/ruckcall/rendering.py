@@ -1,21 +1,21 @@
 """Renders the Jinja templates of emails and web pages."""
 
-from collections.abc import Callable, Coroutine
-from typing import Any
+from base64 import b64encode
+from functools import cache
+from importlib.resources import files
 
-from fastapi import Request, Response
-from fastapi.exceptions import RequestValidationError
+from fastapi import Request
 from fastapi.responses import HTMLResponse
-from fastapi.routing import APIRoute
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
-from ruckcall.errors import ApiError, ErrorCode
+from ruckcall.errors import ErrorCode
 from ruckcall.localization.language import Language
 from ruckcall.localization.translator import Translator
 
 PAGE_HEADERS = {
     "Content-Security-Policy": (
-        "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
+        "default-src 'none'; style-src 'unsafe-inline'; font-src data:; "
+        "form-action 'self'; frame-ancestors 'none'"
     ),
     "X-Robots-Tag": "noindex",
 }
@@ -24,8 +24,17 @@ MESSAGE_SECTION_BY_ERROR_CODE = {
     ErrorCode.SESSION_ENDED: "closed_page",
     ErrorCode.RESPONSES_CLOSED: "closed_page",
     ErrorCode.RATE_LIMITED: "rate_limited_page",
+    ErrorCode.SERVER_ERROR: "server_error_page",
 }
 DEFAULT_MESSAGE_SECTION = "invalid_link_page"
+
+
+@cache
+def build_font_url(file_name: str) -> str:
+    """Return the font as a data URL, so that a page loads in one request."""
+    font = files("ruckcall").joinpath(f"templates/fonts/{file_name}").read_bytes()
+    return f"data:font/woff2;base64,{b64encode(font).decode()}"
+
 
 environment = Environment(
     loader=PackageLoader("ruckcall"),
@@ -34,6 +43,7 @@ environment = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+environment.filters["font_url"] = build_font_url
 
 
 def render_template(template_name: str, *, language: Language, **values: object) -> str:
@@ -48,25 +58,8 @@ def render_page(
     return HTMLResponse(html, status_code=status_code, headers=PAGE_HEADERS)
 
 
-def render_error_page(request: Request, *, status_code: int, section: str) -> HTMLResponse:
+def render_error_page(request: Request, *, status_code: int, code: ErrorCode) -> HTMLResponse:
     language_code = request.query_params.get("language")
     language = next((value for value in Language if value == language_code), Language.ENGLISH)
+    section = MESSAGE_SECTION_BY_ERROR_CODE.get(code, DEFAULT_MESSAGE_SECTION)
     return render_page("message.html", language=language, status_code=status_code, section=section)
-
-
-class PageRoute(APIRoute):
-    """A route that a browser opens, so its errors render as a page instead of JSON."""
-
-    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
-        handle_request = super().get_route_handler()
-
-        async def handle_page_request(request: Request) -> Response:
-            try:
-                return await handle_request(request)
-            except RequestValidationError:
-                return render_error_page(request, status_code=422, section=DEFAULT_MESSAGE_SECTION)
-            except ApiError as error:
-                section = MESSAGE_SECTION_BY_ERROR_CODE.get(error.code, DEFAULT_MESSAGE_SECTION)
-                return render_error_page(request, status_code=error.status_code, section=section)
-
-        return handle_page_request

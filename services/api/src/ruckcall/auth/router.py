@@ -20,12 +20,12 @@ from ruckcall.rate_limits.service import (
     enforce_rate_limit,
     reset_rate_limit,
 )
-from ruckcall.rendering import PageRoute, render_page
+from ruckcall.rendering import render_page
 from ruckcall.resources import AppResources, DatabaseSession
 from ruckcall.schemas import Token
 
 router = APIRouter(tags=["auth"])
-page_router = APIRouter(route_class=PageRoute, default_response_class=HTMLResponse)
+page_router = APIRouter(default_response_class=HTMLResponse)
 
 
 @router.post("/auth/login", dependencies=[ADDRESS_RATE_LIMIT])

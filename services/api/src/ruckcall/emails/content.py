@@ -8,6 +8,12 @@ class Link(NamedTuple):
     url: str
 
 
+class SessionSummary(NamedTuple):
+    date: str
+    location: str
+    is_cancelled: bool
+
+
 @dataclass(frozen=True, kw_only=True)
 class EmailContent:
     """The translated text of an email, which both of its parts render."""
@@ -15,7 +21,8 @@ class EmailContent:
     subject: str
     heading: str
     introduction: str
-    details: Sequence[str] = ()
+    sessions: Sequence[SessionSummary] = ()
+    unlisted_sessions_note: str | None = None
     action: Link | None = None
     footnote: str | None = None
     unsubscribe: Link | None = None

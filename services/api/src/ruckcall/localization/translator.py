@@ -2,6 +2,7 @@ import tomllib
 from dataclasses import dataclass
 from datetime import datetime
 from importlib.resources import files
+from typing import Literal
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_datetime
@@ -29,8 +30,10 @@ class Translator:
             message = message["one" if values["count"] == 1 else "other"]
         return message.format(**values)
 
-    def format_datetime(self, value: datetime, time_zone: str) -> str:
-        pattern = self.translate("formats.datetime")
+    def format_datetime(
+        self, value: datetime, time_zone: str, *, width: Literal["long", "short"] = "long"
+    ) -> str:
+        pattern = self.translate(f"formats.{width}_datetime")
         return format_datetime(value, pattern, tzinfo=ZoneInfo(time_zone), locale=self.language)
 
     def format_list(self, items: list[str]) -> str:

@@ -39,7 +39,9 @@ async def render_answer_page(*, db: AsyncSession, link: SignedLink) -> HTMLRespo
         "answer.html",
         language=member.language,
         division_name=division.name,
-        date=Translator(member.language).format_datetime(session.starts_at, division.time_zone),
+        date=Translator(member.language).format_datetime(
+            session.starts_at, division.time_zone, width="short"
+        ),
         location=session.location,
         children=children,
         answer_by_player_id={row.player_id: row.answer for row in responses},

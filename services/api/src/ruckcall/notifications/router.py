@@ -9,15 +9,12 @@ from ruckcall.notifications import pages, reminders
 from ruckcall.notifications.schemas import AnswerForm, ReminderResult
 from ruckcall.notifications.signed_links import SignedLink, resolve_signed_link
 from ruckcall.rate_limits.dependencies import ADDRESS_RATE_LIMIT
-from ruckcall.rendering import PageRoute
 from ruckcall.resources import AppResources, DatabaseSession
 from ruckcall.schemas import Token
 
 router = APIRouter(tags=["notifications"])
 # Mail scanners follow links, so a GET request changes nothing.
-page_router = APIRouter(
-    route_class=PageRoute, default_response_class=HTMLResponse, dependencies=[ADDRESS_RATE_LIMIT]
-)
+page_router = APIRouter(default_response_class=HTMLResponse, dependencies=[ADDRESS_RATE_LIMIT])
 
 
 async def get_answer_link(token: Token, db: DatabaseSession, resources: AppResources) -> SignedLink:

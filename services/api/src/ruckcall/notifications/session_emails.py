@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ruckcall.clock import get_current_time
 from ruckcall.divisions.models import DivisionModel
-from ruckcall.emails.content import EmailContent, Link
+from ruckcall.emails.content import EmailContent, Link, SessionSummary
 from ruckcall.emails.models import EmailKind, QueuedEmailModel
 from ruckcall.localization.translator import Translator
 from ruckcall.members.family_links import select_active_linked_players
@@ -60,19 +60,22 @@ async def compose_session_content(
     kind = queued_email.kind
     division = await db.get_one(DivisionModel, member.division_id)
     translator = Translator(member.language)
+    summaries = [
+        SessionSummary(
+            date=translator.format_datetime(session.starts_at, division.time_zone),
+            location=session.location,
+            is_cancelled=session.status == SessionStatus.CANCELLED,
+        )
+        for session in sessions[:MAX_LISTED_SESSION_COUNT]
+    ]
+    unlisted_count = len(sessions) - len(summaries)
     values = {
         "count": len(sessions),
         "division": division.name,
         "children": translator.format_list(child_names),
-        "date": translator.format_datetime(sessions[0].starts_at, division.time_zone),
+        "date": summaries[0].date,
         "reason": sessions[0].cancellation_reason,
     }
-    details = [
-        f"{translator.format_datetime(session.starts_at, division.time_zone)} · {session.location}"
-        for session in sessions[:MAX_LISTED_SESSION_COUNT]
-    ]
-    if unlisted_count := len(sessions) - len(details):
-        details.append(translator.translate("session_email.more", count=unlisted_count))
 
     def build_link(audience: Audience) -> Link:
         url = build_signed_url(
@@ -84,7 +87,12 @@ async def compose_session_content(
         subject=translator.translate(f"{kind}.subject", **values),
         heading=translator.translate(f"{kind}.heading", **values),
         introduction=translator.translate(f"{kind}.introduction", **values),
-        details=details,
+        sessions=summaries,
+        unlisted_sessions_note=(
+            translator.translate("session_email.more", count=unlisted_count)
+            if unlisted_count
+            else None
+        ),
         action=None if kind == EmailKind.SESSION_CANCELLED else build_link("answer"),
         unsubscribe=build_link("unsubscribe"),
     )

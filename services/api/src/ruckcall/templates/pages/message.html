@@ -1,5 +1,11 @@
 {% extends "pages/base.html" %}
-{% block heading %}{{ translate(section ~ ".heading") }}{% endblock %}
+{% from "pages/graphics.html" import render_icon %}
+{% set icon_by_section = {"cancelled_page": "calendar", "closed_page": "clock", "rate_limited_page": "clock"} %}
+{% block title %}{{ translate(section ~ ".heading") }}{% endblock %}
 {% block content %}
-<p>{{ translate(section ~ ".body") }}</p>
+<div class="content message">
+  <span class="illustration">{{ render_icon(icon_by_section.get(section, "alert")) }}</span>
+  <h1>{{ self.title() }}</h1>
+  <p>{{ translate(section ~ ".body") }}</p>
+</div>
 {% endblock %}
