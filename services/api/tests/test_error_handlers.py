@@ -3,18 +3,10 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
-from structlog.testing import capture_logs
 
 from tests.support.accounts import get_error
 
 CONNECTION_ERROR = OperationalError(None, None, ConnectionRefusedError())
-
-
-@pytest.fixture(autouse=True)
-def discard_logs():
-    # Structlog's default renderer needs half a minute for the locals of a request's stack.
-    with capture_logs():
-        yield
 
 
 async def test_unknown_path_returns_a_json_404(anonymous_client):
