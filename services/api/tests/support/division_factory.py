@@ -3,6 +3,8 @@ from decimal import Decimal
 from io import BytesIO
 from uuid import uuid4
 
+from httpx2 import URL
+
 from ruckcall.auth.models import UserModel
 from ruckcall.auth.passwords import hash_password
 from ruckcall.auth.service import start_auth_session
@@ -11,6 +13,7 @@ from ruckcall.divisions.models import DivisionModel
 from ruckcall.files.models import StoredFileModel
 from ruckcall.medical_contacts.models import MedicalContactModel
 from ruckcall.members.models import FamilyLinkModel, MemberModel
+from ruckcall.notifications.signed_links import build_signed_url
 from ruckcall.players.models import HealthRecordModel, PlayerModel
 from ruckcall.teams.models import BibColor, TeamModel, TeamPlayerModel
 from ruckcall.tours.models import ReceiptModel, TourModel, TravelDocumentModel
@@ -63,6 +66,15 @@ class DivisionFactory:
     async def create_client(self, role, **values):
         return await self.sign_in_member(await self.create_member(role, **values))
 
+    def build_link_token(self, audience, member, training_session):
+        url = build_signed_url(
+            settings=self._resources.settings,
+            audience=audience,
+            member=member,
+            session_id=training_session.id,
+        )
+        return URL(url).params["token"]
+
     async def create_player(self, parents=(), **values):
         defaults = {"name": "Test Player", "birth_year": 2015}
         player = await self.insert_row(PlayerModel(division_id=self.id, **defaults | values))
@@ -74,10 +86,12 @@ class DivisionFactory:
         defaults = {"starts_at": get_current_time() + timedelta(days=2), "location": "Main ground"}
         return await self.insert_row(TrainingSessionModel(division_id=self.id, **defaults | values))
 
-    async def create_blocks(self, training_session, titles):
+    async def create_blocks(self, training_session, titles, **values):
         return [
             await self.insert_row(
-                BlockModel(session_id=training_session.id, order=order, title=title, minutes=10)
+                BlockModel(
+                    session_id=training_session.id, order=order, title=title, minutes=10, **values
+                )
             )
             for order, title in enumerate(titles)
         ]
