@@ -11,7 +11,7 @@ from ruckcall.attendance.models import AttendanceModel
 from ruckcall.attendance.schemas import Attendance
 from ruckcall.auth.caller import Caller
 from ruckcall.clock import get_current_time
-from ruckcall.members.family_links import select_linked_player_ids
+from ruckcall.members.models import FamilyLinkModel
 from ruckcall.players.models import PlayerModel
 from ruckcall.queries import get_in_division, select_json_array, select_schema_columns
 from ruckcall.responses.models import ResponseModel
@@ -38,9 +38,14 @@ TEAM_PLAYERS = (
     .where(TeamPlayerModel.team_id == TeamModel.id)
     .order_by(TeamPlayerModel.player_id)
 )
+NAMED_TEAM_PLAYERS = (
+    select(TeamPlayerModel.player_id, PlayerModel.name)
+    .join(PlayerModel)
+    .where(TeamPlayerModel.team_id == TeamModel.id, PlayerModel.active)
+    .correlate(TeamModel)
+)
 TEAMS = (
     select_schema_columns(TeamModel, Team)
-    .add_columns(select_json_array(TEAM_PLAYERS).label("players"))
     .where(TeamModel.session_id == TrainingSessionModel.id)
     .order_by(TeamModel.order)
 )
@@ -49,19 +54,36 @@ ATTENDANCE = (
     .where(AttendanceModel.session_id == TrainingSessionModel.id)
     .order_by(AttendanceModel.player_id)
 )
-SESSIONS_QUERY = (
+SESSIONS = (
     select_schema_columns(TrainingSessionModel, TrainingSession)
-    .add_columns(
-        select_json_array(BLOCKS).label("blocks"),
-        select_json_array(RESPONSES).label("responses"),
-        select_json_array(TEAMS).label("teams"),
-        select_json_array(ATTENDANCE).label("attendance"),
-    )
+    .add_columns(select_json_array(BLOCKS).label("blocks"))
     .where(
         TrainingSessionModel.id == any_(bindparam("session_ids")),
         TrainingSessionModel.division_id == bindparam("division_id"),
     )
     .order_by(TrainingSessionModel.starts_at, TrainingSessionModel.id)
+)
+
+STAFF_TEAMS = TEAMS.add_columns(select_json_array(TEAM_PLAYERS).label("players"))
+STAFF_QUERY = SESSIONS.add_columns(
+    select_json_array(RESPONSES).label("responses"),
+    select_json_array(STAFF_TEAMS).label("teams"),
+    select_json_array(ATTENDANCE).label("attendance"),
+)
+
+# A family reads the rows of its children, and only the names on published teams.
+CHILD_IDS = select(FamilyLinkModel.player_id).where(
+    FamilyLinkModel.member_id == bindparam("member_id")
+)
+FAMILY_RESPONSES = RESPONSES.where(ResponseModel.player_id.in_(CHILD_IDS))
+FAMILY_TEAMS = TEAMS.where(TrainingSessionModel.teams_published).add_columns(
+    select_json_array(NAMED_TEAM_PLAYERS).label("players")
+)
+FAMILY_ATTENDANCE = ATTENDANCE.where(AttendanceModel.player_id.in_(CHILD_IDS))
+FAMILY_QUERY = SESSIONS.add_columns(
+    select_json_array(FAMILY_RESPONSES).label("responses"),
+    select_json_array(FAMILY_TEAMS).label("teams"),
+    select_json_array(FAMILY_ATTENDANCE).label("attendance"),
 )
 
 
@@ -72,39 +94,22 @@ async def read_training_sessions(
     if not session_ids:
         return []
     parameters = {"session_ids": list(session_ids), "division_id": caller.division_id}
-    rows = await db.execute(SESSIONS_QUERY, parameters)
-    sessions = [TrainingSession.model_validate(row) for row in rows]
-    if not caller.is_staff:
-        await restrict_to_family(db=db, caller=caller, sessions=sessions)
-    return sessions
+    if caller.is_staff:
+        rows = await db.execute(STAFF_QUERY, parameters)
+        return [TrainingSession.model_validate(row) for row in rows]
+    rows = await db.execute(FAMILY_QUERY, {**parameters, "member_id": caller.member_id})
+    return [build_family_session(row) for row in rows]
 
 
-async def restrict_to_family(
-    *, db: AsyncSession, caller: Caller, sessions: list[TrainingSession]
-) -> None:
-    """Keep the rows of the caller's children, and only the names on published teams."""
-    child_ids = set(await db.scalars(select_linked_player_ids(caller.member_id)))
-    name_rows = await db.execute(
-        select(PlayerModel.id, PlayerModel.name).where(
-            PlayerModel.division_id == caller.division_id, PlayerModel.active
-        )
-    )
-    name_by_id = {row.id: row.name for row in name_rows}
-    for session in sessions:
-        session.responses = [row for row in session.responses if row.player_id in child_ids]
-        session.attendance = [row for row in session.attendance if row.player_id in child_ids]
-        session.teams = session.teams if session.teams_published else []
-        # The stored order can be that of the level bands.
-        session.teams.sort(key=lambda team: list(BibColor).index(team.name))
-        session.teams_updated_by_member_id = None
-        session.teams_updated_at = None
-        for team in session.teams:
-            player_ids = [row.player_id for row in team.players if row.player_id in name_by_id]
-            player_ids.sort(key=lambda player_id: build_sort_key(name_by_id[player_id]))
-            team.players = [
-                TeamPlayer(player_id=player_id, name=name_by_id[player_id])
-                for player_id in player_ids
-            ]
+def build_family_session(row: object) -> TrainingSession:
+    session = TrainingSession.model_validate(row)
+    session.teams_updated_by_member_id = None
+    session.teams_updated_at = None
+    # The stored order can be that of the level bands.
+    session.teams.sort(key=lambda team: list(BibColor).index(team.name))
+    for team in session.teams:
+        team.players.sort(key=lambda player: (build_sort_key(player.name or ""), player.player_id))
+    return session
 
 
 def build_sort_key(name: str) -> str:
