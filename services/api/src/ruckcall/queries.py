@@ -1,10 +1,11 @@
 """Query helpers that the domain packages share."""
 
 from collections.abc import Collection
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, func, literal_column, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, bindparam, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ruckcall.errors import ConflictError, ErrorCode, NotFoundError
@@ -14,13 +15,19 @@ from ruckcall.schemas import Schema
 ScopedModelT = TypeVar("ScopedModelT", bound=DivisionScopedModel)
 
 
+@cache
+def build_entity_query(model: type[ScopedModelT]) -> Select[ScopedModelT]:
+    return select(model).where(
+        model.id == bindparam("entity_id"), model.division_id == bindparam("division_id")
+    )
+
+
 async def get_in_division(
     db: AsyncSession, model: type[ScopedModelT], entity_id: UUID, division_id: UUID
 ) -> ScopedModelT:
     """Return the entity, or raise NotFoundError when it is absent or in another division."""
-    entity = await db.scalar(
-        select(model).where(model.id == entity_id, model.division_id == division_id)
-    )
+    parameters = {"entity_id": entity_id, "division_id": division_id}
+    entity: ScopedModelT | None = await db.scalar(build_entity_query(model), parameters)
     if entity is None:
         raise NotFoundError(model.__tablename__, entity_id)
     return entity

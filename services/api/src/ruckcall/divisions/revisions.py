@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import Select, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ruckcall.clock import get_current_time
@@ -20,6 +20,7 @@ from ruckcall.training_sessions.models import TrainingSessionModel
 ScopedModelT = TypeVar("ScopedModelT", bound=DivisionScopedModel)
 
 MAX_DIVISIONS_PER_JOB_RUN = 100
+NOTIFY_QUERY = select(func.pg_notify(REVISION_CHANNEL, bindparam("payload")))
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -83,6 +84,4 @@ async def stamp_aggregates(
     notification = RevisionNotification(
         division_id=context.division_id, revision=context.revision, affects_access=roster
     )
-    await context.db.execute(
-        select(func.pg_notify(REVISION_CHANNEL, notification.model_dump_json()))
-    )
+    await context.db.execute(NOTIFY_QUERY, {"payload": notification.model_dump_json()})
