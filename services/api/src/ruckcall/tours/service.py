@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, select, update
 
 from ruckcall.divisions.revisions import WriteContext, stamp_aggregates
 from ruckcall.errors import ConflictError, ErrorCode
@@ -44,23 +44,27 @@ async def update_tour(*, context: WriteContext, tour_id: UUID, changes: TourChan
     if has_receipts and changes.get("currency", tour.currency) != tour.currency:
         detail = f"tour {tour.id} has receipts in {tour.currency}"
         raise ConflictError(ErrorCode.CURRENCY_LOCKED, detail)
+    if "document_kinds" in changes:
+        await update_documents(context=context, tour=tour, new_kinds=changes["document_kinds"])
     tour.apply_changes(changes)
-    await update_document_kinds(context=context, tour=tour)
     await stamp_aggregates(context=context, tours=[tour])
 
 
-async def update_document_kinds(*, context: WriteContext, tour: TourModel) -> None:
-    """Apply case changes in `tour.document_kinds`, and delete the documents of removed kinds."""
-    new_kinds = {kind.casefold(): kind for kind in tour.document_kinds}
-    documents = await context.db.scalars(select(TravelDocumentModel).filter_by(tour_id=tour.id))
-    for document in documents:
-        document.kind = new_kinds.get(document.kind.casefold(), document.kind)
-    await delete_attachments(
-        context=context,
-        model=TravelDocumentModel,
-        condition=(TravelDocumentModel.tour_id == tour.id)
-        & TravelDocumentModel.kind.not_in(tour.document_kinds),
-    )
+async def update_documents(*, context: WriteContext, tour: TourModel, new_kinds: list[str]) -> None:
+    """Delete the documents whose kind `new_kinds` leaves out, and apply changes of case."""
+    new_kind_by_key = {kind.casefold(): kind for kind in new_kinds}
+    for old_kind in set(tour.document_kinds).difference(new_kinds):
+        condition = (TravelDocumentModel.tour_id == tour.id) & (
+            TravelDocumentModel.kind == old_kind
+        )
+        if new_kind := new_kind_by_key.get(old_kind.casefold()):
+            await context.db.execute(
+                update(TravelDocumentModel).where(condition).values(kind=new_kind)
+            )
+        else:
+            await delete_attachments(
+                context=context, model=TravelDocumentModel, condition=condition
+            )
 
 
 async def delete_tour(*, context: WriteContext, tour_id: UUID) -> None:
