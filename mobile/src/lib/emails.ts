@@ -1,0 +1,23 @@
+const EMAIL_ADDRESS = /^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(\.[^\s@<>(),;:".]+)+$/;
+
+export function isEmailAddress(text: string): boolean {
+  return EMAIL_ADDRESS.test(text.trim());
+}
+
+/** Splits a typed or pasted list into unique lower-case entries. "Ana <a@b.c>" becomes "a@b.c". */
+export function splitEmailList(text: string): string[] {
+  const entries = text
+    .toLowerCase()
+    .replace(/"[^"@]*"/g, '')
+    .split(/[,;\n]/)
+    .flatMap((recipient) => {
+      const words = recipient.split(/[\s<>"]+/).filter(Boolean);
+      return recipient.includes('<') ? words.filter((word) => word.includes('@')) : words;
+    });
+  return [...new Set(entries)];
+}
+
+/** Returns the token in a pasted invitation or sign-in link, or null. */
+export function extractMagicToken(link: string): string | null {
+  return /(?:token=|token%3D|^)([\w-]{16,})(?:$|[^\w-])/.exec(link.trim())?.[1] ?? null;
+}

@@ -1,0 +1,36 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { Role, TrainingSession } from '@/api/schema';
+
+import { isManager } from './roles';
+import type { Board } from './teams/board';
+import { MIN_TEAM_COUNT } from './teams/plan-teams';
+
+export type NextStep =
+  'buildTeams' | 'publishTeams' | 'takeAttendance' | 'followLive' | 'seeResponses';
+
+interface NextStepInput {
+  session: TrainingSession;
+  board: Board;
+  role: Role;
+  memberId: string;
+  nowMs: number;
+}
+
+const ARRIVAL_WINDOW_MS = 2 * millisecondsInHour;
+
+/** Returns the action of Home's main button for a staff member. */
+export function getNextStep({ session, board, role, memberId, nowMs }: NextStepInput): NextStep {
+  if (session.status === 'live') {
+    const ownTeam = board.teams.find((team) => team.coachId === memberId);
+    return ownTeam !== undefined && ownTeam.unmarkedCount > 0 ? 'takeAttendance' : 'followLive';
+  }
+  if (isManager(role) && !session.teamsPublished) {
+    if (board.teams.length > 0) return 'publishTeams';
+    if (board.pool.length >= MIN_TEAM_COUNT) return 'buildTeams';
+  }
+  const isImminent =
+    isSameDay(session.startsAt, nowMs) || Date.parse(session.startsAt) - nowMs < ARRIVAL_WINDOW_MS;
+  return isImminent ? 'takeAttendance' : 'seeResponses';
+}

@@ -1,0 +1,100 @@
+import type { Division } from '@/api/schema';
+import { sortBy, sumBy } from '@/lib/collections';
+
+import type { TeamMutation } from './assignments';
+import { type BoardPlayer, type BoardTeam, buildMove } from './board';
+import { countPosition, getLevelGapAfterMove } from './placement';
+
+export type Fix =
+  | {
+      kind: 'move';
+      source: BoardTeam;
+      target: BoardTeam;
+      player: BoardPlayer;
+      filledPosition: string | null;
+    }
+  | { kind: 'merge'; source: BoardTeam; target: BoardTeam };
+
+export interface Suggestion {
+  team: BoardTeam;
+  fixes: Fix[];
+}
+
+/** A team's attendance when its suggestion was dismissed. */
+export interface Dismissal {
+  arrivedCount: number;
+  absentPlayerIds: string[];
+}
+
+export function buildDismissal(team: BoardTeam): Dismissal {
+  const absentPlayers = team.players.filter((player) => player.state === 'absent');
+  return {
+    arrivedCount: team.arrivedCount,
+    absentPlayerIds: absentPlayers.map((player) => player.id),
+  };
+}
+
+/** A dismissal holds until the arrived count falls or another player is marked absent. */
+function isDismissed(team: BoardTeam, dismissal: Dismissal | undefined): boolean {
+  return (
+    dismissal !== undefined &&
+    team.arrivedCount >= dismissal.arrivedCount &&
+    buildDismissal(team).absentPlayerIds.every((playerId) =>
+      dismissal.absentPlayerIds.includes(playerId),
+    )
+  );
+}
+
+function getTeamSize(team: BoardTeam): number {
+  return team.availablePlayers.length;
+}
+
+function findMove(teams: readonly BoardTeam[], target: BoardTeam, minimum: number): Fix | null {
+  const [source] = sortBy(teams, (team) => -getTeamSize(team));
+  if (source === undefined || getTeamSize(source) <= minimum) return null;
+  const getFilledPosition = ({ position }: BoardPlayer): string | null =>
+    target.openPositions.find((openPosition) => openPosition === position) ?? null;
+  const [player] = sortBy(
+    source.availablePlayers,
+    (candidate) => Number(candidate.hasDeclined),
+    (candidate) => Number(getFilledPosition(candidate) === null),
+    (candidate) => Number(countPosition(source.availablePlayers, candidate.position) < 2),
+    (candidate) =>
+      getLevelGapAfterMove(candidate, source.availablePlayers, target.availablePlayers),
+  );
+  if (player === undefined) return null;
+  return { kind: 'move', source, target, player, filledPosition: getFilledPosition(player) };
+}
+
+function findMerge(teams: readonly BoardTeam[], minimum: number): Fix | null {
+  const canMovesSuffice = sumBy(teams, getTeamSize) >= minimum * teams.length;
+  const [source, target] = sortBy(teams, getTeamSize);
+  if (canMovesSuffice || source === undefined || target === undefined) return null;
+  return { kind: 'merge', source, target };
+}
+
+/** Returns the fixes for the smallest team below the minimum that has not been dismissed. */
+export function findSuggestion(
+  teams: readonly BoardTeam[],
+  division: Pick<Division, 'suggestionsEnabled' | 'minPlayersPerTeam'>,
+  dismissalByTeamId: Readonly<Record<string, Dismissal>>,
+): Suggestion | null {
+  if (!division.suggestionsEnabled) return null;
+  const team = sortBy(teams, getTeamSize).find(
+    (candidate) => candidate.isShort && !isDismissed(candidate, dismissalByTeamId[candidate.id]),
+  );
+  if (team === undefined) return null;
+  const minimum = division.minPlayersPerTeam;
+  const fixes = [findMove(teams, team, minimum), findMerge(teams, minimum)].filter(
+    (fix) => fix !== null,
+  );
+  return fixes.length > 0 ? { team, fixes } : null;
+}
+
+export function buildFixMutation(sessionId: string, fix: Fix): TeamMutation {
+  const { source, target } = fix;
+  if (fix.kind === 'merge') {
+    return { kind: 'merge_teams', sessionId, sourceTeamId: source.id, targetTeamId: target.id };
+  }
+  return { kind: 'move_players', sessionId, moves: [buildMove(fix.player, target.id)] };
+}

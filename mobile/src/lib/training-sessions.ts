@@ -1,0 +1,62 @@
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import type { Role, TrainingSession } from '@/api/schema';
+
+import { sortBy, sumBy } from './collections';
+import { isAdmin, isManager, isStaff } from './roles';
+
+export type WeekGroup = 'thisWeek' | 'nextWeek' | 'later';
+
+export function sortByStart<Session extends { startsAt: string }>(
+  sessions: readonly Session[],
+): Session[] {
+  return sortBy(sessions, (session) => Date.parse(session.startsAt));
+}
+
+export function isOpen({ status }: Pick<TrainingSession, 'status'>): boolean {
+  return status === 'planned' || status === 'live';
+}
+
+/** A session stays upcoming until it ends or its day does. */
+export function isUpcoming(session: TrainingSession, nowMs: number): boolean {
+  return session.status !== 'ended' && Date.parse(session.startsAt) >= startOfDay(nowMs).getTime();
+}
+
+export function findNextSession(
+  sessions: readonly TrainingSession[],
+  nowMs: number,
+): TrainingSession | undefined {
+  const candidates = sortByStart(sessions).filter(
+    (session) => isOpen(session) && isUpcoming(session, nowMs),
+  );
+  return candidates.find((session) => session.status === 'live') ?? candidates[0];
+}
+
+/** Returns whether the session accepts attendance, team changes and answers from staff. */
+export function canEditSession(session: Pick<TrainingSession, 'status'>, role: Role): boolean {
+  return isOpen(session) ? isStaff(role) : session.status === 'ended' && isAdmin(role);
+}
+
+/** Returns whether `role` can edit the session itself, build its teams and run its blocks. */
+export function canManageSession(session: TrainingSession, role: Role): boolean {
+  return isManager(role) && canEditSession(session, role);
+}
+
+export function isOpenToFamilies(session: TrainingSession, nowMs: number): boolean {
+  return session.status === 'planned' && nowMs < Date.parse(session.startsAt);
+}
+
+export function canAnswer(session: TrainingSession, role: Role, nowMs: number): boolean {
+  return canEditSession(session, role) || isOpenToFamilies(session, nowMs);
+}
+
+export function sumMinutes(blocks: readonly { minutes: number }[]): number {
+  return sumBy(blocks, (block) => block.minutes);
+}
+
+export function getWeekGroup(session: TrainingSession, nowMs: number): WeekGroup {
+  const weekCount = differenceInCalendarISOWeeks(session.startsAt, nowMs);
+  if (weekCount <= 0) return 'thisWeek';
+  return weekCount === 1 ? 'nextWeek' : 'later';
+}
