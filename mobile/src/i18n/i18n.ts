@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
 import { es } from './es';
+import { getDeviceLanguage } from './formatter';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,7 +15,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, es: { translation: es } },
-  lng: 'en',
+  lng: getDeviceLanguage(),
   fallbackLng: 'en',
   initAsync: false,
   // React Native renders strings as text, so HTML escaping would corrupt names such as O'Neill.

@@ -1,1 +1,26 @@
-export const live = {};
+export const live = {
+  badge: 'LIVE',
+  blockNumber: 'Block {{number}} of {{total}}',
+  remaining: 'remaining',
+  overtime: 'over time',
+  elapsedTime: '{{time}} elapsed',
+  sinceStart: 'since the start',
+  next: 'Next',
+  start: 'Start session',
+  nextBlock: 'Next block',
+  end: 'End',
+  notStarted: 'Not started',
+  notStartedHint: 'The timer appears here when the head coach starts the session.',
+  startsAt: 'Starts at {{time}}',
+  underWay: 'Session under way',
+  planComplete: 'Plan complete',
+  noPlan: 'No blocks',
+  fullTime: 'Full time',
+  endedAt: 'Ended at {{time}}',
+  noBlocks: {
+    title: 'No plan for this one',
+    message: 'This session has no timed blocks.',
+    action: 'Add blocks',
+  },
+  alarm: { title: 'Time’s up: {{block}}', body: 'Tap to open the session.' },
+};

@@ -1,1 +1,26 @@
-export const medical = {};
+export const medical = {
+  contacts: 'Medical contacts',
+  addContact: 'Add a contact',
+  editContact: 'Edit contact',
+  editName: 'Edit {{name}}',
+  name: 'Name',
+  role: 'Role',
+  rolePlaceholder: 'Club doctor',
+  phone: 'Phone',
+  notes: 'Health notes',
+  notesToday: 'Health notes for today',
+  notExpected: 'Not expected today',
+  noNotes: 'No allergies or medications recorded',
+  allergicTo: 'Allergies: {{allergies}}',
+  savedOffline: 'Saved on this phone. Opens without signal.',
+  empty: {
+    title: 'No medical contacts',
+    adminMessage: 'Add the club doctor or physio, so that anyone can call in two taps.',
+    message: 'Your division’s administrator hasn’t added any yet.',
+  },
+  delete: {
+    action: 'Delete contact',
+    title: 'Delete {{name}}?',
+    message: 'Their number disappears from everyone’s phone.',
+  },
+};

@@ -1,3 +1,28 @@
 import type { live as english } from '@/i18n/en/live';
 
-export const live: typeof english = {};
+export const live: typeof english = {
+  badge: 'EN VIVO',
+  blockNumber: 'Bloque {{number}} de {{total}}',
+  remaining: 'restantes',
+  overtime: 'de más',
+  elapsedTime: '{{time}} transcurridos',
+  sinceStart: 'desde el inicio',
+  next: 'Sigue',
+  start: 'Empezar entrenamiento',
+  nextBlock: 'Siguiente',
+  end: 'Terminar',
+  notStarted: 'Sin empezar',
+  notStartedHint: 'El reloj aparece aquí cuando el entrenador principal da inicio.',
+  startsAt: 'Empieza a las {{time}}',
+  underWay: 'Entrenamiento en curso',
+  planComplete: 'Plan completo',
+  noPlan: 'Sin bloques',
+  fullTime: 'Final',
+  endedAt: 'Terminó a las {{time}}',
+  noBlocks: {
+    title: 'Sin plan',
+    message: 'Este entrenamiento no tiene bloques.',
+    action: 'Agregar bloques',
+  },
+  alarm: { title: 'Se cumplió el tiempo: {{block}}', body: 'Toca para abrir el entrenamiento.' },
+};

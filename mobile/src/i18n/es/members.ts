@@ -1,3 +1,62 @@
 import type { members as english } from '@/i18n/en/members';
 
-export const members: typeof english = {};
+export const members: typeof english = {
+  title: 'Miembros',
+  member: 'Miembro',
+  search: 'Buscar miembro',
+  invite: 'Invitar',
+  invitePeople: 'Invitar personas',
+  invitation: 'Invitación',
+  access: 'Acceso',
+  role: 'Rol',
+  erased: 'Exmiembro',
+  emails: 'Correos',
+  emailsHint: 'Uno o varios, separados por comas o renglones.',
+  invalidEmail: '«{{entry}}» no es un correo válido.',
+  tooManyEmails: 'Invita hasta {{max}} personas por vez.',
+  linkedPlayers: 'Sus hijos',
+  linkedPlayersHint: 'Podrá responder y enviar comprobantes por los jugadores que marques.',
+  resend: 'Reenviar invitación',
+  sendInvitations_one: 'Enviar invitación',
+  sendInvitations_other: 'Enviar {{count}} invitaciones',
+  invitationsSent_one: 'Invitación enviada',
+  invitationsSent_other: '{{count}} invitaciones enviadas',
+  alreadyActive_one: '{{count}} ya era miembro',
+  alreadyActive_other: '{{count}} ya eran miembros',
+  unsentNotice_one: 'Falta invitar a {{count}} persona',
+  unsentNotice_other: 'Falta invitar a {{count}} personas',
+  groups: {
+    admin: 'Administradores',
+    head_coach: 'Entrenadores principales',
+    coach: 'Entrenadores',
+    family: 'Familias',
+  },
+  roleHints: {
+    admin: 'Gestiona miembros, plantel, fichas médicas, giras y ajustes.',
+    head_coach: 'Planifica, arma equipos, revisa comprobantes y lee las fichas médicas.',
+    coach: 'Toma asistencia, mueve jugadores y lee las fichas médicas.',
+    family: 'Responde por sus hijos. No ve niveles ni fichas médicas.',
+  },
+  states: {
+    unsent: 'Sin invitar',
+    invited: 'Invitado',
+    undelivered: 'No llegó',
+    expired: 'Vencida',
+    active: 'Activo',
+    deactivated: 'Desactivado',
+  },
+  stateHints: {
+    unsent: 'Viene de una importación y todavía no recibió ningún correo.',
+    invited: 'La invitación sirve por 7 días. Al reenviarla cambia el enlace.',
+    undelivered:
+      'El correo no se pudo entregar. Si la dirección está mal, revócala e invita a la correcta.',
+    expired: 'La invitación no se aceptó en 7 días.',
+    deactivated: 'No puede ingresar a esta división.',
+  },
+  revoke: {
+    action: 'Revocar acceso',
+    title: '¿Revocar el acceso de {{name}}?',
+    message:
+      'Se cerrará su sesión y los datos de la división se borrarán de su teléfono cuando se conecte.',
+  },
+};

@@ -1,3 +1,59 @@
 import type { players as english } from '@/i18n/en/players';
 
-export const players: typeof english = {};
+export const players: typeof english = {
+  title: 'Jugador',
+  search: 'Buscar jugador',
+  addPlayer: 'Agregar jugador',
+  newPlayer: 'Nuevo jugador',
+  editPlayer: 'Editar jugador',
+  save: 'Guardar jugador',
+  importSpreadsheet: 'Importar una planilla',
+  name: 'Nombre y apellido',
+  birthYear: 'Año de nacimiento',
+  born: 'nació en {{year}}',
+  incompleteRecord: 'Ficha por completar',
+  level: 'Nivel',
+  levelNumber: 'Nivel {{level}}',
+  levelHint: 'De 1, recién empieza, a 5. Las familias nunca lo ven.',
+  position: 'Puesto',
+  noPosition: 'Sin puesto',
+  groups: { trial: 'Por completar', active: 'Plantel', inactive: 'Inactivos' },
+  inactiveNotice: 'Inactivo: no cuenta para respuestas, equipos ni correos.',
+  reactivate: 'Reactivar jugador',
+  deactivate: {
+    action: 'Desactivar jugador',
+    hint: 'Sale del plantel y conserva su historial',
+    done: 'Se desactivó a {{name}}',
+  },
+  delete: {
+    action: 'Eliminar para siempre',
+    title: '¿Eliminar a {{name}} para siempre?',
+    message:
+      'También se eliminan su ficha médica, respuestas, asistencia, pagos de giras y documentos. No se puede deshacer.',
+  },
+  empty: {
+    title: 'Agrega tu primer jugador',
+    message: 'Agrégalos de a uno o importa la planilla que ya usas.',
+    staffTitle: 'Todavía no hay plantel',
+    staffMessage: 'Aparecerá aquí cuando el administrador agregue jugadores.',
+  },
+  family: { title: 'Familia', none: 'No hay familiares vinculados', noPhone: 'Sin teléfono' },
+  health: {
+    title: 'Ficha médica',
+    staffOnly: 'Solo staff',
+    hasNotes: 'Tiene notas médicas',
+    allergies: 'Alergias',
+    medications: 'Medicación',
+    bloodType: 'Grupo sanguíneo',
+    coverage: 'Cobertura médica',
+    coverageNumber: 'Número de afiliado',
+    leaveEmpty: 'Déjalo vacío si no tiene.',
+    unknown: 'Desconocido',
+    notRecorded: 'Sin registrar',
+    noRecord: 'Todavía no se cargó la ficha médica de este jugador.',
+    updated: 'Actualizada el {{date}} por {{name}}',
+    unavailable: 'Las fichas médicas no están disponibles',
+    unavailableReason:
+      'Se borran del teléfono tras 30 días sin conexión. Conéctate para recuperarlas.',
+  },
+};

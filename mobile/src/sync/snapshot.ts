@@ -1,0 +1,56 @@
+import type { SyncResponse, TrainingSession } from '@/api/schema';
+import { findById, indexById } from '@/lib/collections';
+
+import type { Snapshot } from './state';
+
+function selectAggregates<Aggregate extends { id: string }>(
+  ids: readonly string[],
+  cached: readonly Aggregate[],
+  received: readonly Aggregate[],
+): Aggregate[] {
+  const aggregateById = indexById([...cached, ...received]);
+  return ids.flatMap((id) => aggregateById.get(id) ?? []);
+}
+
+/** Returns the next snapshot. Its revision is null when an id list names an aggregate it lacks. */
+export function mergeSyncResponse(
+  previous: Snapshot | null,
+  response: SyncResponse,
+  receivedAtMs: number,
+): Snapshot {
+  const roster = response.roster ?? previous?.roster;
+  if (roster === undefined) throw new Error('the first sync response has no roster');
+  const { trainingSessionIds, tourIds } = response;
+  const trainingSessions = selectAggregates(
+    trainingSessionIds,
+    previous?.trainingSessions ?? [],
+    response.trainingSessions,
+  );
+  const tours = selectAggregates(tourIds, previous?.tours ?? [], response.tours);
+  const areHealthRecordsExpired =
+    response.roster === null && previous?.cursor.areHealthRecordsExpired === true;
+  const isComplete =
+    trainingSessions.length === trainingSessionIds.length &&
+    tours.length === tourIds.length &&
+    !areHealthRecordsExpired;
+  return {
+    roster,
+    trainingSessions,
+    tours,
+    cursor: {
+      revision: isComplete ? response.revision : null,
+      serverOffsetMs: Date.parse(response.serverTime) - receivedAtMs,
+      syncedAtMs: receivedAtMs,
+      areHealthRecordsExpired,
+    },
+  };
+}
+
+/** A full response drops the older sessions, since their visibility may have changed. */
+export function mergeOlderSessions(
+  olderSessions: readonly TrainingSession[],
+  response: SyncResponse,
+): TrainingSession[] {
+  if (response.roster !== null) return [];
+  return olderSessions.map((session) => findById(response.trainingSessions, session.id) ?? session);
+}
