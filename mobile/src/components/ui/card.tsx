@@ -1,19 +1,21 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-export function Card({ style, ...viewProps }: ViewProps): ReactNode {
+import { Column } from './layout';
+
+export function Card({ style, ...columnProps }: ComponentProps<typeof Column>): ReactNode {
   const colors = useColors();
   return (
-    <View
-      {...viewProps}
+    <Column
+      {...columnProps}
       style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.card, borderWidth: 1, padding: SPACING.lg, gap: SPACING.md },
+  card: { borderRadius: RADIUS.card, borderWidth: 1, padding: SPACING.lg },
 });

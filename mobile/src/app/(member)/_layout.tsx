@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FirstSyncGate } from '@/components/shell/first-sync-gate';
+import { MemberProviders } from '@/components/shell/member-providers';
+import { NotificationProvider } from '@/components/shell/notification-provider';
+import { STACK_OPTIONS } from '@/components/shell/stack-options';
+import { WelcomeScreen } from '@/components/auth/welcome-screen';
+import { useRuntimeState } from '@/hooks/use-runtime';
+
+export default function MemberLayout(): ReactNode {
+  const memberSession = useRuntimeState((state) => state.memberSession);
+  const needsWelcome = useRuntimeState((state) => state.credentials?.needsWelcome);
+  if (memberSession === null) return null;
+  return (
+    <MemberProviders key={memberSession.id} memberSession={memberSession}>
+      <FirstSyncGate>
+        {needsWelcome ? (
+          <WelcomeScreen />
+        ) : (
+          <NotificationProvider>
+            <Stack screenOptions={STACK_OPTIONS}>
+              <Stack.Screen name="(tabs)" />
+            </Stack>
+          </NotificationProvider>
+        )}
+      </FirstSyncGate>
+    </MemberProviders>
+  );
+}

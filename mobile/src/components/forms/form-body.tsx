@@ -1,0 +1,45 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+
+import { Footer } from '@/components/ui/footer';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { useConfirmDiscardEdits } from '@/hooks/use-confirm';
+import { useGoBack } from '@/hooks/use-go-back';
+
+import { SubmitButton, type SubmitButtonProps } from './submit-button';
+
+/** A screen's form. It asks before discarding edits, and by default goes back once submitted. */
+export function FormBody<Values extends FieldValues>({
+  children,
+  onSubmitted,
+  ...submitProps
+}: SubmitButtonProps<Values> & { children: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const confirmDiscardEdits = useConfirmDiscardEdits();
+  const { isDirty } = useFormState({ control: submitProps.form.control });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  usePreventRemove(isDirty && !isSubmitted, ({ data }) => {
+    void confirmDiscardEdits().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+
+  // Navigation waits for the render that lifts the guard above.
+  const leaveForm = useEffectEvent(onSubmitted ?? goBack);
+  useEffect(() => {
+    if (isSubmitted) leaveForm();
+  }, [isSubmitted]);
+
+  return (
+    <>
+      <ScrollContent>{children}</ScrollContent>
+      <Footer>
+        <SubmitButton {...submitProps} onSubmitted={() => setIsSubmitted(true)} />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/forms/form-text-field';
+import { Card } from '@/components/ui/card';
+import { DateTimeField } from '@/components/ui/date-time-field';
+import { SectionHeader } from '@/components/ui/section-header';
+import { useNow } from '@/hooks/use-now';
+import { combineDayAndTime } from '@/lib/series';
+
+import type { SessionValues } from './session-values';
+
+export function ScheduleFields({ form }: { form: UseFormReturn<SessionValues> }): ReactNode {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const { value: startsAt, onChange } = useController({
+    control: form.control,
+    name: 'startsAt',
+  }).field;
+  return (
+    <Card>
+      <SectionHeader title={t('sessions.form.schedule')} />
+      <DateTimeField
+        mode="date"
+        label={t('sessions.form.date')}
+        value={startsAt}
+        onChange={(day) => onChange(combineDayAndTime(day, startsAt))}
+      />
+      <DateTimeField
+        mode="time"
+        label={t('sessions.form.time')}
+        hint={startsAt.getTime() < nowMs ? t('sessions.form.inPast') : undefined}
+        value={startsAt}
+        onChange={(time) => onChange(combineDayAndTime(startsAt, time))}
+      />
+      <FormTextField
+        form={form}
+        name="location"
+        label={t('sessions.form.location')}
+        placeholder={t('sessions.form.locationPlaceholder')}
+        isRequired
+        returnKeyType="done"
+      />
+    </Card>
+  );
+}

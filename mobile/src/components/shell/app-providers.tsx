@@ -1,0 +1,55 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastProvider } from '@/components/ui/toast';
+import { FONT_FILES } from '@/constants/fonts';
+import type { DeviceServices } from '@/device/device-services';
+import { DeviceServicesContext } from '@/hooks/use-device-services';
+import { RuntimeContext } from '@/hooks/use-runtime';
+import { useRuntimeLaunch } from '@/hooks/use-runtime-launch';
+import { i18n } from '@/i18n/i18n';
+
+import { LaunchFailure } from './launch-failure';
+import { PreferencesProvider } from './preferences-provider';
+
+/** Keeps the splash screen up until the fonts and the phone's database are ready. */
+export function AppProviders({
+  services,
+  children,
+}: {
+  services: DeviceServices;
+  children: ReactNode;
+}): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const { result, retryLaunch } = useRuntimeLaunch(services);
+  const isReady = result !== 'pending' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <DeviceServicesContext value={services}>
+            {result === 'failed' ? (
+              <LaunchFailure onRetry={retryLaunch} />
+            ) : (
+              <RuntimeContext value={result}>
+                <PreferencesProvider>
+                  <ToastProvider>{children}</ToastProvider>
+                </PreferencesProvider>
+              </RuntimeContext>
+            )}
+          </DeviceServicesContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, TONES } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface PillTabsProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** The pills share the width, and scroll when they overflow it. */
+export function PillTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: PillTabsProps<Value>): ReactNode {
+  const colors = useColors();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const { background, foreground } = isSelected ? TONES.selected : TONES.neutral;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, { backgroundColor: colors[background] }]}>
+              <Text variant="denseMedium" color={foreground}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  tab: { flexGrow: 1, paddingVertical: 3 },
+  pill: {
+    minHeight: 38,
+    minWidth: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.pill,
+  },
+});

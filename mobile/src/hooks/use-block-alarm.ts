@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+
+import { findRunningBlock, getBlockEndMs } from '@/lib/block-timing';
+import { sortByStart } from '@/lib/training-sessions';
+import { getServerOffsetMs } from '@/sync/clock';
+import { runBestEffort } from '@/sync/retry';
+import type { DivisionData } from '@/sync/state';
+
+import { useDivisionData, useMemberId } from './use-division-data';
+import { useMemberSession } from './use-member-session';
+
+const NOTIFICATION_ID = 'block-end';
+
+interface BlockAlarm {
+  sessionId: string;
+  title: string;
+  endMs: number;
+}
+
+/** The head coach and the timekeeper get the alarm. In a division with no head coach, admins do. */
+export function receivesBlockAlarm(
+  { roster }: DivisionData,
+  timekeeperId: string | null,
+  memberId: string,
+): boolean {
+  const activeMembers = roster.members.filter((member) => member.status === 'active');
+  const leadRole = activeMembers.some((member) => member.role === 'head_coach')
+    ? 'head_coach'
+    : 'admin';
+  return (
+    timekeeperId === memberId ||
+    activeMembers.some(({ id, role }) => id === memberId && role === leadRole)
+  );
+}
+
+function selectBlockAlarm(data: DivisionData, memberId: string): BlockAlarm | null {
+  const session = sortByStart(data.trainingSessions.filter(({ status }) => status === 'live')).at(
+    -1,
+  );
+  const block = session && findRunningBlock(session);
+  if (!session || !block || !receivesBlockAlarm(data, session.timekeeperId, memberId)) return null;
+  return { sessionId: session.id, title: block.title, endMs: getBlockEndMs(block) };
+}
+
+/** Keeps one local notification scheduled for the end of the running block. */
+export function useBlockAlarm(isPermitted: boolean): void {
+  const { t } = useTranslation();
+  const { services, store } = useMemberSession();
+  const memberId = useMemberId();
+  const alarm = useDivisionData(useShallow((data) => selectBlockAlarm(data, memberId)));
+
+  useEffect(() => {
+    if (!isPermitted) return;
+    const endDate = alarm && new Date(alarm.endMs - getServerOffsetMs(store));
+    if (alarm === null || endDate === null || endDate <= new Date()) {
+      runBestEffort(services.notifications.cancelNotification(NOTIFICATION_ID));
+      return;
+    }
+    runBestEffort(
+      services.notifications.scheduleNotification({
+        id: NOTIFICATION_ID,
+        title: t('live.alarm.title', { block: alarm.title }),
+        body: t('live.alarm.body'),
+        channelName: t('sessions.notification.channel'),
+        target: { sessionId: alarm.sessionId, tab: 'live' },
+        date: endDate,
+      }),
+    );
+  }, [alarm, isPermitted, services, store, t]);
+}
