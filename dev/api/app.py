@@ -21,8 +21,13 @@ def build_file_storage(settings: Settings) -> DirectoryFileStorage:
 
 
 def create_dev_app() -> FastAPI:
-    # A line per request would scroll Metro's QR code away.
-    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
+    structlog.configure(
+        # A line per request would scroll Metro's QR code away.
+        wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
+        processors=[
+            structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+        ],
+    )
     settings = build_settings()
     mailer = DirectoryMailer(get_data_directory(settings) / "emails")
     app = create_app(settings, mailer, RecordingNotifier(), build_file_storage(settings))

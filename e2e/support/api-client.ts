@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+
+import { API_URL } from './environment';
+
+export async function requestJson(method, path, { body, token } = {}) {
+  const response = await fetch(API_URL + path, {
+    method,
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    body: body && JSON.stringify(body),
+  });
+  if (!response.ok)
+    throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
+  return response.status === 204 ? null : response.json();
+}
+
+/** A seeded member. Tests use its methods to arrange data and to read the server's state. */
+export class Account {
+  constructor(seededAccount) {
+    Object.assign(this, seededAccount);
+  }
+
+  sendRequest(method, path, body) {
+    return requestJson(method, path, { body, token: this.token });
+  }
+
+  async sendMutations(...payloads) {
+    const items = payloads.map((payload) => ({ id: randomUUID(), createdAt: new Date(), payload }));
+    const { results } = await this.sendRequest('POST', '/outbox', { items });
+    expect(results.filter((result) => result.status !== 'applied')).toEqual([]);
+  }
+
+  getSnapshot() {
+    return this.sendRequest('GET', '/sync');
+  }
+
+  async getNextSession() {
+    const { trainingSessions } = await this.getSnapshot();
+    return trainingSessions.find(({ status }) => status === 'planned' || status === 'live');
+  }
+}
+
+/** Seeds a division of its own for a test. `options` are the dev entry's SeedOptions. */
+export async function seedDivision(options = {}) {
+  const accounts = await requestJson('POST', '/dev/divisions', {
+    body: { pastSessionCount: 1, hasTours: false, ...options },
+  });
+  return {
+    admin: new Account(accounts.admin),
+    headCoach: new Account(accounts.head_coach),
+    coach: new Account(accounts.coach),
+    family: new Account(accounts.family),
+  };
+}
