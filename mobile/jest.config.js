@@ -1,3 +1,6 @@
+// Tests cover this zone's clock changes. Jest's workers inherit the variable.
+process.env.TZ = 'Europe/London';
+
 function buildProject(platform) {
   return {
     displayName: platform,
