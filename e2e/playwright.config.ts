@@ -1,6 +1,13 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, findChromium, PREVIEW_PORT, PREVIEW_URL } from './support/environment';
+import {
+  API_PORT,
+  API_URL,
+  findChromium,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  ROOT_DIRECTORY,
+} from './support/environment';
 
 export default defineConfig({
   testDir: 'tests',
@@ -17,18 +24,18 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   webServer: [
     {
       command: `services/api/.venv/bin/python -m dev.api --reset --workers 2 --port ${API_PORT}`,
-      cwd: '..',
+      cwd: ROOT_DIRECTORY,
       env: { DATABASE_NAME: `ruckcall_e2e_${API_PORT}`, PUBLIC_URL: API_URL },
       url: `${API_URL}/healthz`,
     },
     {
       command: `npx sirv dev/preview/dist --single --dev --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
-      cwd: '..',
+      cwd: ROOT_DIRECTORY,
       url: PREVIEW_URL,
     },
   ],

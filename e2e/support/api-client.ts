@@ -38,6 +38,11 @@ export class Account {
     return this.sendRequest('GET', '/sync');
   }
 
+  async findPlayer(name) {
+    const { roster } = await this.getSnapshot();
+    return roster.players.find((player) => player.name.startsWith(name));
+  }
+
   async getNextSession() {
     const { trainingSessions } = await this.getSnapshot();
     return trainingSessions.find(({ status }) => status === 'planned' || status === 'live');

@@ -55,3 +55,9 @@ export function openTab(phone, name) {
 export function confirmDialog(phone, label) {
   return getButton(phone.getByRole('alertdialog'), label).click();
 }
+
+export async function completeWelcome(phone) {
+  await phone.getByLabel('Your name').fill('Kate Bell');
+  await phone.getByLabel('Choose a password').fill('a long password');
+  await getButton(phone, 'Get started').click();
+}

@@ -87,6 +87,7 @@ function MemberGroups({
             ))
           }
           trailing={<MemberStateChip state={member.state} />}
+          subtitleLineCount={1}
           hasChevron={false}
           onPress={() => router.push(`/members/${member.id}`)}
         />

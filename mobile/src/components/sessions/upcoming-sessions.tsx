@@ -1,10 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SPACING } from '@/constants/theme';
 import { useRole, useTrainingSessions } from '@/hooks/use-division-data';
 import { useNow } from '@/hooks/use-now';
 import { groupBy } from '@/lib/collections';
@@ -29,6 +31,7 @@ export function UpcomingSessions(): ReactNode {
       icon="add"
       isSmall
       onPress={() => router.push('/sessions/new')}
+      style={styles.newButton}
     />
   );
   return (
@@ -45,3 +48,7 @@ export function UpcomingSessions(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  newButton: { marginVertical: SPACING.xs },
+});

@@ -1,14 +1,21 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { isAdmin } from '@/lib/roles';
 
 import { RoleGate } from './role-gate';
 import { DetailScreen } from './screens';
+import { UnavailableScreen } from './unavailable-screen';
 
-export function AdminScreen(props: ComponentProps<typeof DetailScreen>): ReactNode {
+interface AdminScreenProps {
+  title: string;
+  isNotFound?: boolean;
+  children: ReactNode;
+}
+
+export function AdminScreen({ isNotFound = false, ...screenProps }: AdminScreenProps): ReactNode {
   return (
     <RoleGate isAllowed={isAdmin}>
-      <DetailScreen {...props} />
+      {isNotFound ? <UnavailableScreen reason="notFound" /> : <DetailScreen {...screenProps} />}
     </RoleGate>
   );
 }

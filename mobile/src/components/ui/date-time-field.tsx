@@ -1,4 +1,5 @@
 import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { DateTimeInputProps } from '@/device/device-services';
 import { ColorSchemeContext } from '@/hooks/use-colors';
@@ -6,6 +7,7 @@ import { useDeviceServices } from '@/hooks/use-device-services';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { type FieldProps, OutlinedField } from './field';
+import { Icon } from './icon';
 
 type DateTimeFieldProps = FieldProps &
   Pick<DateTimeInputProps, 'mode' | 'value' | 'minimumDate' | 'onChange'>;
@@ -29,6 +31,13 @@ export function DateTimeField({
         locale={locale}
         colorScheme={colorScheme}
       />
+      <View style={styles.icon}>
+        <Icon name={inputProps.mode === 'date' ? 'calendar-outline' : 'time-outline'} />
+      </View>
     </OutlinedField>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { position: 'absolute', right: 14, pointerEvents: 'none' },
+});

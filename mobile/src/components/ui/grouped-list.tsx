@@ -86,6 +86,7 @@ export function GroupedList<Item extends { id: string }>({
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

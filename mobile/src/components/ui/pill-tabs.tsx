@@ -3,9 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const MAX_EQUAL_WIDTH_COUNT = 3;
 
 export interface Option<Value> {
   value: Value;
@@ -18,13 +21,14 @@ interface PillTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** The pills share the width, and scroll when they overflow it. */
+/** The pills share the width, equally where there is room, and scroll when they overflow it. */
 export function PillTabs<Value extends string>({
   options,
   value,
   onChange,
 }: PillTabsProps<Value>): ReactNode {
   const colors = useColors();
+  const hasEqualWidths = !useIsCompact() && options.length <= MAX_EQUAL_WIDTH_COUNT;
   return (
     <ScrollView
       horizontal
@@ -33,7 +37,7 @@ export function PillTabs<Value extends string>({
       alwaysBounceHorizontal={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, hasEqualWidths && styles.fittedContent]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -44,7 +48,7 @@ export function PillTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[styles.tab, hasEqualWidths && styles.equalTab]}
           >
             <View style={[styles.pill, { backgroundColor: colors[background] }]}>
               <Text variant="denseMedium" color={foreground}>
@@ -61,13 +65,15 @@ export function PillTabs<Value extends string>({
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  fittedContent: { width: '100%' },
   tab: { flexGrow: 1, paddingVertical: 3 },
+  equalTab: { flexBasis: 0 },
   pill: {
     minHeight: 38,
     minWidth: 60,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.pill,
   },
 });

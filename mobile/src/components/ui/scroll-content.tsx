@@ -10,6 +10,7 @@ type ScrollContentProps = ComponentPropsWithRef<typeof ScrollView>;
 export function ScrollContent(props: ScrollContentProps): ReactNode {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

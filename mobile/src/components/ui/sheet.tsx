@@ -5,7 +5,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { IconButton } from './icon-button';
@@ -55,7 +55,7 @@ export function Sheet({ onClose, footer, children, ...titleProps }: SheetProps):
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
-            style={[styles.backdrop, { minHeight: insets.top + SPACING.xl }]}
+            style={[styles.backdrop, { minHeight: insets.top + CONTROL_HEIGHT.button }]}
           />
           <Animated.View
             onAccessibilityEscape={onClose}
@@ -76,6 +76,7 @@ export function Sheet({ onClose, footer, children, ...titleProps }: SheetProps):
             </GestureDetector>
             <ScrollView
               alwaysBounceVertical={false}
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >

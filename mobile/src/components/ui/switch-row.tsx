@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { RADIUS } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { ListRow } from './list-row';
@@ -13,29 +14,35 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({
-  title,
-  subtitle,
-  value,
-  disabled,
-  onChange,
-}: SwitchRowProps): ReactNode {
+/** The whole row is the switch, since the system's own is too small for a wet thumb. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
     <ListRow
-      title={title}
-      subtitle={subtitle}
+      {...rowProps}
+      role="switch"
+      aria-checked={value}
+      hasChevron={false}
+      onPress={() => onChange(!value)}
       trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          disabled={disabled}
-          onValueChange={onChange}
-          hitSlop={10}
-          trackColor={{ false: colors.controlBorder, true: colors.primary }}
-          thumbColor={colors.onPitch}
-        />
+        <View
+          style={[
+            styles.track,
+            value && styles.checked,
+            rowProps.disabled && styles.disabled,
+            { backgroundColor: value ? colors.primary : colors.controlBorder },
+          ]}
+        >
+          <View style={[styles.thumb, { backgroundColor: colors.onPitch }]} />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  track: { width: 52, padding: 2, borderRadius: RADIUS.pill },
+  checked: { alignItems: 'flex-end' },
+  disabled: { opacity: 0.5 },
+  thumb: { width: 27, height: 27, borderRadius: RADIUS.pill },
+});

@@ -17,7 +17,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
     <Pressable
       role="button"
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [pressed && styles.pressed, style]}
     />
   );
 }

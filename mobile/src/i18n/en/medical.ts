@@ -5,7 +5,7 @@ export const medical = {
   editName: 'Edit {{name}}',
   name: 'Name',
   role: 'Role',
-  rolePlaceholder: 'Club doctor',
+  rolePlaceholder: 'e.g. Club doctor',
   phone: 'Phone',
   notes: 'Health notes',
   notesToday: 'Health notes for today',

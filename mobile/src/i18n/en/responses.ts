@@ -15,7 +15,7 @@ export const responses = {
     open: 'Note for {{name}}',
     title: 'Add a note',
     label: 'Note for the coaches',
-    placeholder: 'Arriving 10 minutes late',
+    placeholder: 'e.g. Arriving 10 minutes late',
   },
   remind: {
     action: 'Remind families',

@@ -34,7 +34,7 @@ export const sessions = {
     time: 'Start time',
     inPast: 'That time has already passed.',
     location: 'Location',
-    locationPlaceholder: 'Main ground, pitch 2',
+    locationPlaceholder: 'e.g. Main ground, pitch 2',
     blocks: 'Plan',
     blocksHint: 'Optional. Split the session into timed blocks that everyone can follow live.',
     blockTitle: 'Block {{number}}',
@@ -64,7 +64,7 @@ export const sessions = {
     action: 'Cancel session',
     submit_one: 'Cancel this session',
     submit_other: 'Cancel {{count}} sessions',
-    placeholder: 'Pitch waterlogged',
+    placeholder: 'e.g. Pitch waterlogged',
     consequence: 'Families are emailed the reason, and no attendance can be taken.',
   },
   end: {

@@ -7,7 +7,7 @@ export const medical: typeof english = {
   editName: 'Editar a {{name}}',
   name: 'Nombre',
   role: 'Función',
-  rolePlaceholder: 'Médica del club',
+  rolePlaceholder: 'Ej.: Médica del club',
   phone: 'Teléfono',
   notes: 'Notas médicas',
   notesToday: 'Notas médicas de hoy',

@@ -17,7 +17,7 @@ export const responses: typeof english = {
     open: 'Nota sobre {{name}}',
     title: 'Agregar nota',
     label: 'Nota para los entrenadores',
-    placeholder: 'Llega 10 minutos tarde',
+    placeholder: 'Ej.: Llega 10 minutos tarde',
   },
   remind: {
     action: 'Recordar',

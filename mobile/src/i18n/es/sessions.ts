@@ -36,7 +36,7 @@ export const sessions: typeof english = {
     time: 'Hora de inicio',
     inPast: 'Ese horario ya pasó.',
     location: 'Lugar',
-    locationPlaceholder: 'Sede del club, cancha 2',
+    locationPlaceholder: 'Ej.: Sede del club, cancha 2',
     blocks: 'Plan',
     blocksHint: 'Opcional. Divide el entrenamiento en bloques que todos pueden seguir en vivo.',
     blockTitle: 'Bloque {{number}}',
@@ -66,7 +66,7 @@ export const sessions: typeof english = {
     action: 'Cancelar entrenamiento',
     submit_one: 'Cancelar este entrenamiento',
     submit_other: 'Cancelar {{count}} entrenamientos',
-    placeholder: 'Cancha inundada',
+    placeholder: 'Ej.: Cancha inundada',
     consequence: 'Las familias reciben el motivo por correo y no se podrá tomar asistencia.',
   },
   end: {

@@ -40,6 +40,7 @@ export function DragPreview({
   return (
     <Animated.View
       aria-hidden
+      testID="drag-preview"
       style={[
         styles.preview,
         {

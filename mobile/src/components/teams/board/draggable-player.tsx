@@ -50,7 +50,7 @@ export function DraggablePlayer({
         collapsable={false}
         style={[
           styles.row,
-          isDragged && styles.dragged,
+          isDragged && { backgroundColor: colors.mutedSurface },
           { height, borderColor: colors.border },
           isSwapTarget && { backgroundColor: colors.successSurface },
         ]}
@@ -62,7 +62,7 @@ export function DraggablePlayer({
           // With a long-press handler, the release after a drag does not also count as a tap.
           delayLongPress={LONG_PRESS_MS}
           onLongPress={() => undefined}
-          style={styles.button}
+          style={[styles.button, isDragged && styles.dragged]}
         >
           <PlayerCell player={player} />
         </Touchable>
@@ -73,6 +73,7 @@ export function DraggablePlayer({
 
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1 },
-  dragged: { opacity: 0.3 },
+  // Hidden, not unmounted, since the touch belongs to it.
+  dragged: { opacity: 0 },
   button: { flex: 1 },
 });

@@ -36,6 +36,7 @@ export function SuggestionPanel({ sessionId, teams, editor }: BoardPanelProps): 
   if (!suggestion || !chosenFix) return null;
 
   const { team, fixes } = suggestion;
+  const bib = t(`teams.bibs.${team.name}`);
   const hasChoice = fixes.length > 1 && isManager(role);
   const canApply = chosenFix.kind === 'move' || isManager(role);
 
@@ -61,12 +62,12 @@ export function SuggestionPanel({ sessionId, teams, editor }: BoardPanelProps): 
   const sentences = [
     !hasChoice && describeFix(chosenFix),
     !canApply && t('teams.suggestion.askHeadCoach'),
-    team.unmarkedCount > 0 && t('teams.suggestion.unmarked', { count: team.unmarkedCount }),
+    team.unmarkedCount > 0 && t('teams.suggestion.unmarked', { count: team.unmarkedCount, bib }),
   ];
   return (
     <ProposalPanel
       title={t('teams.suggestion.title', {
-        bib: t(`teams.bibs.${team.name}`),
+        bib,
         count: team.arrivedCount,
         minimum: division.minPlayersPerTeam,
       })}

@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { PlayerForm } from '@/components/players/player-form';
 import { AdminScreen } from '@/components/shell/admin-screen';
-import { UnavailableScreen } from '@/components/shell/unavailable-screen';
 import { useRoutePlayer } from '@/hooks/use-route-entities';
 
 export default function EditPlayerRoute(): ReactNode {
   const { t } = useTranslation();
   const player = useRoutePlayer();
-  if (player === undefined) return <UnavailableScreen reason="notFound" />;
   return (
-    <AdminScreen title={t('players.editPlayer')}>
+    <AdminScreen title={t('players.editPlayer')} isNotFound={player === undefined}>
       <PlayerForm player={player} />
     </AdminScreen>
   );

@@ -1,0 +1,12 @@
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from './environment';
+import { getButton } from './phone';
+
+export const RECEIPT_PATH = path.join(ROOT_DIRECTORY, 'dev/samples/receipt.png');
+
+export async function chooseFile(phone, buttonName, file) {
+  const fileChooser = phone.waitForEvent('filechooser');
+  await getButton(phone, buttonName).click();
+  await (await fileChooser).setFiles(file);
+}

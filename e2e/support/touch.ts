@@ -1,0 +1,29 @@
+import { expect } from '@playwright/test';
+
+async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Holds a finger on `player` until the board lifts it. */
+export async function startTouchDrag(phone, player) {
+  const devTools = await phone.context().newCDPSession(phone);
+  const dispatchTouch = (type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await player.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await dispatchTouch('touchStart', await getCenter(player));
+  await expect(phone.getByTestId('drag-preview')).toBeVisible();
+
+  // The gesture reports a position from its second move on, as a real finger always provides.
+  async function moveToPoint({ x, y }) {
+    await dispatchTouch('touchMove', { x: x - 1, y });
+    await dispatchTouch('touchMove', { x, y });
+  }
+
+  return {
+    moveTo: async (target) => moveToPoint(await getCenter(target)),
+    moveToPoint,
+    dropPlayer: () => dispatchTouch('touchEnd'),
+    cancelDrag: () => dispatchTouch('touchCancel'),
+  };
+}
