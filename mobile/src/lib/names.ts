@@ -1,3 +1,4 @@
+import { groupBy } from './collections';
 import { normalizeText } from './search';
 
 function splitWords(name: string): string[] {
@@ -24,14 +25,15 @@ export function abbreviateName(name: string): string {
   return otherWords.length > 0 ? `${firstWord} ${getFirstLetter(otherWords.at(-1))}.` : firstWord;
 }
 
-/** Returns first names, with the surname's initial for those that would be ambiguous. */
+/** Returns the shortest unambiguous form of each name: "Sam", "Sam H." or "Sam Hughes". */
 export function listShortNames(names: readonly string[]): string[] {
-  const firstNames = names.map(getFirstName);
+  const namesByFirstName = groupBy(names, getFirstName);
+  const namesByAbbreviation = groupBy(names, abbreviateName);
   return names.map((name) => {
     const firstName = getFirstName(name);
-    return firstNames.indexOf(firstName) === firstNames.lastIndexOf(firstName)
-      ? firstName
-      : abbreviateName(name);
+    if (namesByFirstName.get(firstName)?.length === 1) return firstName;
+    const abbreviation = abbreviateName(name);
+    return namesByAbbreviation.get(abbreviation)?.length === 1 ? abbreviation : name;
   });
 }
 
