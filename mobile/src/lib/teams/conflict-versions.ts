@@ -65,8 +65,10 @@ export function compareConflictVersions(
   const remoteTeam = findPlayerTeam(session.teams, playerId);
   const wasMoved = (remoteTeam?.id ?? null) !== move.fromTeamId;
   const assignment = wasMoved ? findByPlayerId(remoteTeam?.players ?? [], playerId) : undefined;
+  const wereTeamsRebuilt = session.teams.every((team) => !(team.id in teamNameById));
+  const moveCause = wasMoved ? 'playerMoved' : 'teamRemoved';
   return {
-    cause: wasMoved ? 'playerMoved' : 'teamRemoved',
+    cause: wereTeamsRebuilt ? 'teamsRebuilt' : moveCause,
     playerId,
     remoteMemberId: assignment?.updatedByMemberId ?? versions.remoteMemberId,
     remote: {

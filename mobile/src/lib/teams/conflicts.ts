@@ -1,5 +1,5 @@
 import type { BibColor, Team } from '@/api/schema';
-import { findById } from '@/lib/collections';
+import { findById, sortBy } from '@/lib/collections';
 
 import {
   findPlayerTeam,
@@ -42,6 +42,9 @@ function dependsOn(later: TeamMutation, earlier: TeamMutation): boolean {
   if (earlier.kind === 'replace_teams' || earlier.kind === 'merge_teams') {
     return listTeamIds(later).some((teamId) => listTeamIds(earlier).includes(teamId));
   }
+  if (earlier.kind === 'assign_coach' && later.kind === 'assign_coach') {
+    return later.teamId === earlier.teamId;
+  }
   return (
     earlier.kind === 'move_players' &&
     later.kind === 'move_players' &&
@@ -51,15 +54,19 @@ function dependsOn(later: TeamMutation, earlier: TeamMutation): boolean {
 
 /** Groups `conflicts`, which are in outbox order, so that each group takes one decision. */
 export function groupConflicts(conflicts: readonly Conflict[]): ConflictGroup[] {
-  const groups: ConflictGroup[] = [];
+  const groups = new Set<ConflictGroup>();
   for (const conflict of conflicts) {
-    const group = groups.find((members) =>
-      members.some((earlier) => dependsOn(conflict.payload, earlier.payload)),
+    const [earliestGroup, ...otherGroups] = [...groups].filter((group) =>
+      group.some((earlier) => dependsOn(conflict.payload, earlier.payload)),
     );
-    if (group === undefined) groups.push([conflict]);
-    else group.push(conflict);
+    if (earliestGroup === undefined) groups.add([conflict]);
+    else earliestGroup.push(...otherGroups.flat(), conflict);
+    for (const group of otherGroups) groups.delete(group);
   }
-  return groups;
+  return [...groups].map(([first, ...others]) => [
+    first,
+    ...sortBy(others, (conflict) => conflicts.indexOf(conflict)),
+  ]);
 }
 
 function refreshPreconditions(
@@ -104,12 +111,20 @@ function refreshPreconditions(
   }
 }
 
-/** Returns the conflict's mutation restated for `teams`, or null when a team it needs is gone. */
+/** Returns the conflict's mutation restated for `teams`, or null if its team or player is gone. */
 export function rebaseConflict(
   conflict: Conflict,
   teams: readonly Team[],
   playerIds: ReadonlySet<string>,
 ): TeamMutation | null {
+  const { payload } = conflict;
+  if (payload.kind === 'publish_teams' && teams.length === 0) return null;
+  if (
+    payload.kind === 'move_players' &&
+    payload.moves.some((move) => !playerIds.has(move.playerId))
+  ) {
+    return null;
+  }
   const mutation = refreshPreconditions(conflict, teams, playerIds);
   return meetsPreconditions(mutation, teams) ? mutation : null;
 }

@@ -26,6 +26,8 @@ export function listMovesByOthers(
     const previousTeam = findById(previous.teams, previousAssignments.get(playerId)?.teamId);
     const team = findById(next.teams, nextAssignments.get(playerId)?.teamId);
     if (team?.name === previousTeam?.name) return [];
+    // Deleting a player drops the assignment without updating the session's teams.
+    if (team === undefined && next.teamsUpdatedAt === previous.teamsUpdatedAt) return [];
     const assignment = findByPlayerId(team?.players ?? [], playerId);
     const memberId = assignment?.updatedByMemberId ?? next.teamsUpdatedByMemberId;
     if (memberId === null || memberId === ownMemberId) return [];

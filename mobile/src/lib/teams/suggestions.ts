@@ -5,6 +5,11 @@ import type { TeamMutation } from './assignments';
 import { type BoardPlayer, type BoardTeam, buildMove } from './board';
 import { countPosition, getLevelGapAfterMove } from './placement';
 
+type SuggestionSettings = Pick<
+  Division,
+  'suggestionsEnabled' | 'minPlayersPerTeam' | 'usesPositions'
+>;
+
 export type Fix =
   | {
       kind: 'move';
@@ -49,16 +54,25 @@ function getTeamSize(team: BoardTeam): number {
   return team.availablePlayers.length;
 }
 
-function findMove(teams: readonly BoardTeam[], target: BoardTeam, minimum: number): Fix | null {
-  const [source] = sortBy(teams, (team) => -getTeamSize(team));
-  if (source === undefined || getTeamSize(source) <= minimum) return null;
+function findMove(
+  teams: readonly BoardTeam[],
+  target: BoardTeam,
+  { minPlayersPerTeam, usesPositions }: SuggestionSettings,
+): Fix | null {
+  const [source] = sortBy(
+    teams,
+    (team) => -getTeamSize(team),
+    (team) => -team.arrivedCount,
+  );
+  if (source === undefined || getTeamSize(source) <= minPlayersPerTeam) return null;
+  const hasSparePosition = ({ position }: BoardPlayer): boolean =>
+    usesPositions && countPosition(source.availablePlayers, position) >= 2;
   const getFilledPosition = ({ position }: BoardPlayer): string | null =>
     target.openPositions.find((openPosition) => openPosition === position) ?? null;
   const [player] = sortBy(
-    source.availablePlayers,
-    (candidate) => Number(candidate.hasDeclined),
+    source.availablePlayers.filter((candidate) => !candidate.hasDeclined),
     (candidate) => Number(getFilledPosition(candidate) === null),
-    (candidate) => Number(countPosition(source.availablePlayers, candidate.position) < 2),
+    (candidate) => Number(!hasSparePosition(candidate)),
     (candidate) =>
       getLevelGapAfterMove(candidate, source.availablePlayers, target.availablePlayers),
   );
@@ -76,7 +90,7 @@ function findMerge(teams: readonly BoardTeam[], minimum: number): Fix | null {
 /** Returns the fixes for the smallest team below the minimum that has not been dismissed. */
 export function findSuggestion(
   teams: readonly BoardTeam[],
-  division: Pick<Division, 'suggestionsEnabled' | 'minPlayersPerTeam'>,
+  division: SuggestionSettings,
   dismissalByTeamId: Readonly<Record<string, Dismissal>>,
 ): Suggestion | null {
   if (!division.suggestionsEnabled) return null;
@@ -84,10 +98,10 @@ export function findSuggestion(
     (candidate) => candidate.isShort && !isDismissed(candidate, dismissalByTeamId[candidate.id]),
   );
   if (team === undefined) return null;
-  const minimum = division.minPlayersPerTeam;
-  const fixes = [findMove(teams, team, minimum), findMerge(teams, minimum)].filter(
-    (fix) => fix !== null,
-  );
+  const fixes = [
+    findMove(teams, team, division),
+    findMerge(teams, division.minPlayersPerTeam),
+  ].filter((fix) => fix !== null);
   return fixes.length > 0 ? { team, fixes } : null;
 }
 
