@@ -76,7 +76,11 @@ function splitPool(pool: readonly RatedPlayer[], settings: TeamSettings): RatedP
 }
 
 export function previewTeamSizes(pool: readonly RatedPlayer[], settings: TeamSettings): number[] {
-  return splitPool(pool, settings).map((players) => players.length);
+  if (settings.mode === 'repeat') return splitPool(pool, settings).map((players) => players.length);
+  const { teamCount } = settings;
+  return Array.from({ length: teamCount }, (_, index) =>
+    Math.floor((pool.length + index) / teamCount),
+  );
 }
 
 export function planTeams({
