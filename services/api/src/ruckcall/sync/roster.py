@@ -1,6 +1,6 @@
 """Reads the roster aggregate, filtered by the caller's role."""
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ruckcall.auth.caller import Caller
@@ -17,6 +17,7 @@ from ruckcall.queries import select_json_array, select_schema_columns
 from ruckcall.sync.schemas import Roster
 
 DIVISION_ID = bindparam("division_id", type_=DivisionModel.id.type)
+MEMBER_ID = bindparam("member_id", type_=MemberModel.id.type)
 
 MEMBERS = (
     select_schema_columns(MemberModel, Member)
@@ -45,44 +46,49 @@ MEDICAL_CONTACTS = (
     .where(MedicalContactModel.division_id == DIVISION_ID)
     .order_by(MedicalContactModel.id)
 )
-ROSTER_QUERY = (
+DIVISION = (
     select_schema_columns(DivisionModel, Division)
-    .add_columns(
-        select_json_array(MEMBERS).label("members"),
-        select_json_array(PLAYERS).label("players"),
-        select_json_array(FAMILY_LINKS).label("family_links"),
-        select_json_array(HEALTH_RECORDS).label("health_records"),
-        select_json_array(MEDICAL_CONTACTS).label("medical_contacts"),
-    )
+    .add_columns(select_json_array(MEDICAL_CONTACTS).label("medical_contacts"))
     .where(DivisionModel.id == DIVISION_ID)
+)
+
+STAFF_QUERY = DIVISION.add_columns(
+    select_json_array(MEMBERS).label("members"),
+    select_json_array(PLAYERS).label("players"),
+    select_json_array(FAMILY_LINKS).label("family_links"),
+    select_json_array(HEALTH_RECORDS).label("health_records"),
+)
+
+# A family reads its children, the staff and those children's relatives, and no health record.
+CHILD_IDS = select(FamilyLinkModel.player_id).where(FamilyLinkModel.member_id == MEMBER_ID)
+RELATIVE_IDS = select(FamilyLinkModel.member_id).where(FamilyLinkModel.player_id.in_(CHILD_IDS))
+FAMILY_MEMBERS = MEMBERS.where(
+    MemberModel.role.in_(STAFF_ROLES)
+    | MemberModel.id.in_(RELATIVE_IDS)
+    | (MemberModel.id == MEMBER_ID)
+)
+CHILDREN = PLAYERS.where(PlayerModel.id.in_(CHILD_IDS))
+OWN_LINKS = FAMILY_LINKS.where(FamilyLinkModel.member_id == MEMBER_ID)
+FAMILY_QUERY = DIVISION.add_columns(
+    select_json_array(FAMILY_MEMBERS).label("members"),
+    select_json_array(CHILDREN).label("players"),
+    select_json_array(OWN_LINKS).label("family_links"),
 )
 
 
 async def read_roster(*, db: AsyncSession, caller: Caller) -> Roster:
-    row = (await db.execute(ROSTER_QUERY, {"division_id": caller.division_id})).mappings().one()
-    roster = Roster.model_validate({**row, "division": row})
+    parameters = {"division_id": caller.division_id, "member_id": caller.member_id}
+    query = STAFF_QUERY if caller.is_staff else FAMILY_QUERY
+    row = (await db.execute(query, parameters)).mappings().one()
+    roster = Roster.model_validate({"health_records": [], **row, "division": row})
     if not caller.is_staff:
-        restrict_to_family(roster=roster, caller=caller)
+        remove_staff_fields(roster=roster, caller=caller)
     return roster
 
 
-def restrict_to_family(*, roster: Roster, caller: Caller) -> None:
-    """Keep the caller's children, and the names of the staff and of those children's relatives."""
-    own_links = [link for link in roster.family_links if link.member_id == caller.member_id]
-    child_ids = {link.player_id for link in own_links}
-    relative_ids = {link.member_id for link in roster.family_links if link.player_id in child_ids}
-
-    roster.family_links = own_links
-    roster.health_records = []
-    roster.players = [
-        player.model_copy(update={"level": None})
-        for player in roster.players
-        if player.id in child_ids
-    ]
-    roster.members = [
-        member
-        if member.id == caller.member_id
-        else member.model_copy(update={"email": None, "phone": None})
-        for member in roster.members
-        if member.role in STAFF_ROLES or member.id in relative_ids or member.id == caller.member_id
-    ]
+def remove_staff_fields(*, roster: Roster, caller: Caller) -> None:
+    for player in roster.players:
+        player.level = None
+    for member in roster.members:
+        if member.id != caller.member_id:
+            member.email = member.phone = None
