@@ -1,11 +1,11 @@
 """Query helpers that the domain packages share."""
 
-from collections.abc import Collection
-from functools import cache
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, bindparam, func, literal_column, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, func, literal, literal_column, select
+from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ruckcall.errors import ConflictError, ErrorCode, NotFoundError
@@ -15,20 +15,12 @@ from ruckcall.schemas import Schema
 ScopedModelT = TypeVar("ScopedModelT", bound=DivisionScopedModel)
 
 
-@cache
-def build_entity_query(model: type[ScopedModelT]) -> Select[ScopedModelT]:
-    return select(model).where(
-        model.id == bindparam("entity_id"), model.division_id == bindparam("division_id")
-    )
-
-
 async def get_in_division(
     db: AsyncSession, model: type[ScopedModelT], entity_id: UUID, division_id: UUID
 ) -> ScopedModelT:
     """Return the entity, or raise NotFoundError when it is absent or in another division."""
-    parameters = {"entity_id": entity_id, "division_id": division_id}
-    entity: ScopedModelT | None = await db.scalar(build_entity_query(model), parameters)
-    if entity is None:
+    entity = await db.get(model, entity_id)
+    if entity is None or entity.division_id != division_id:
         raise NotFoundError(model.__tablename__, entity_id)
     return entity
 
@@ -54,6 +46,18 @@ async def require_row_limit(
     if result.scalar_one() > max_row_count:
         detail = f"the limit of {max_row_count} {model.__tablename__} rows was exceeded"
         raise ConflictError(ErrorCode.LIMIT_REACHED, detail)
+
+
+def build_bulk_insert(model: type[Model], rows: Sequence[Mapping[str, object]]) -> Insert:
+    """Bind one array per column, since the driver is slow with a parameter per value.
+
+    `rows` must be non-empty and have the same keys. A column default is evaluated only once.
+    """
+    arrays = [
+        literal([row[name] for row in rows], ARRAY(model.__table__.columns[name].type))
+        for name in rows[0]
+    ]
+    return insert(model).from_select(list(rows[0]), select(*map(func.unnest, arrays)))
 
 
 def select_schema_columns(model: type[Model], schema: type[Schema]) -> Select[*tuple[Any, ...]]:

@@ -1,10 +1,12 @@
 import json
+from uuid import uuid4
 
 from sqlalchemy import text
 
 from ruckcall.database import POOL_SIZE
 from ruckcall.events import broadcaster, service
-from tests.support.mutations import build_set_attendance
+from tests.support.api_client import build_outbox_item
+from tests.support.mutations import build_set_attendance, build_update_session
 
 
 async def wait_for_revision(stream, min_revision):
@@ -31,6 +33,20 @@ async def test_each_write_reaches_a_stream_on_another_worker(
         await coach_client.apply_mutation(build_set_attendance(training_session, player))
 
         assert await wait_for_revision(stream, expected_revision) == {"revision": expected_revision}
+
+
+async def test_batch_is_announced_when_its_first_item_is_rolled_back(
+    open_stream, head_coach_client, training_session, player
+):
+    update = build_update_session(training_session, location="School pitch")
+    update["updates"].append({"sessionId": uuid4(), "changes": {}})
+    mark = build_set_attendance(training_session, player)
+    stream = await open_stream(head_coach_client)
+    await anext(stream)
+
+    await head_coach_client.send_items([build_outbox_item(update), build_outbox_item(mark)])
+
+    assert await wait_for_revision(stream, 2) == {"revision": 2}
 
 
 async def test_stream_ignores_other_divisions(open_stream, admin_client, other_division):

@@ -6,6 +6,7 @@ from ruckcall.outbox.schemas import MAX_BATCH_SIZE
 from tests.support.api_client import build_outbox_item
 from tests.support.identifiers import list_ids
 from tests.support.mutations import build_set_attendance, build_update_session
+from tests.support.statement_counter import count_statements
 
 
 async def test_rejected_item_does_not_block_the_others(coach_client, division, training_session):
@@ -64,6 +65,31 @@ async def test_item_can_use_an_id_that_an_earlier_item_created(
     results = await coach_client.send_items([build_outbox_item(creation), build_outbox_item(mark)])
 
     assert [result["status"] for result in results] == ["applied", "applied"]
+
+
+async def test_item_cannot_use_a_player_that_an_earlier_item_deleted(
+    admin_client, training_session, player
+):
+    deletion = {"kind": "delete_player", "playerId": player.id}
+    mark = build_set_attendance(training_session, player)
+
+    results = await admin_client.send_items([build_outbox_item(deletion), build_outbox_item(mark)])
+
+    assert [result["code"] for result in results] == [None, "not_found"]
+
+
+async def test_each_further_mark_adds_only_a_savepoint_an_upsert_and_a_release(
+    resources, coach_client, division, training_session
+):
+    players = [await division.create_player() for _ in range(3)]
+    items = [
+        build_outbox_item(build_set_attendance(training_session, player)) for player in players
+    ]
+
+    one_mark_count = await count_statements(resources, coach_client.send_items(items[:1]))
+    two_mark_count = await count_statements(resources, coach_client.send_items(items[1:]))
+
+    assert two_mark_count - one_mark_count == 3
 
 
 async def test_existing_entity_id_is_rejected_as_a_duplicate(coach_client, other_division):

@@ -74,6 +74,10 @@ async def stamp_aggregates(
     tours: Collection[TourModel] = (),
 ) -> None:
     """Give the aggregates the context's revision, and notify every worker at commit."""
+    revisions = {session.revision for session in sessions} | {tour.revision for tour in tours}
+    if revisions == {context.revision} and not roster:
+        # An earlier write of this transaction has stamped them and sent the notification.
+        return
     if roster:
         division = await context.get_division()
         division.roster_revision = context.revision

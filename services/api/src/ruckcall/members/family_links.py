@@ -2,14 +2,13 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import Select, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ruckcall.auth.caller import Caller
 from ruckcall.errors import ForbiddenError
 from ruckcall.members.models import FamilyLinkModel
 from ruckcall.players.models import PlayerModel
-from ruckcall.queries import require_in_division
+from ruckcall.queries import build_bulk_insert, require_in_division
 
 
 def select_linked_player_ids(member_id: UUID) -> Select[UUID]:
@@ -26,11 +25,8 @@ def select_active_linked_players(member_id: UUID) -> Select[PlayerModel]:
 
 async def add_family_links(*, db: AsyncSession, links: Collection[tuple[UUID, UUID]]) -> None:
     """Insert the `(member_id, player_id)` pairs that do not exist yet."""
-    if links:
-        await db.execute(
-            insert(FamilyLinkModel).on_conflict_do_nothing(),
-            [{"member_id": member_id, "player_id": player_id} for member_id, player_id in links],
-        )
+    if rows := [{"member_id": member_id, "player_id": player_id} for member_id, player_id in links]:
+        await db.execute(build_bulk_insert(FamilyLinkModel, rows).on_conflict_do_nothing())
 
 
 async def require_player_access(*, db: AsyncSession, caller: Caller, player_id: UUID) -> None:

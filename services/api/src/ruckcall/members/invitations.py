@@ -1,5 +1,5 @@
-from collections.abc import Collection
-from uuid import UUID
+from collections.abc import Collection, Mapping
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -13,39 +13,43 @@ from ruckcall.members.models import MemberModel, MemberStatus
 from ruckcall.members.roles import Role
 from ruckcall.members.schemas import MAX_MEMBER_COUNT, InvitationRequest, InvitationResult
 from ruckcall.players.models import PlayerModel
-from ruckcall.queries import require_in_division, require_row_limit
+from ruckcall.queries import build_bulk_insert, require_in_division, require_row_limit
 
 
 async def get_or_create_members(
-    *, context: WriteContext, emails: Collection[str], role: Role
+    *, context: WriteContext, phone_by_email: Mapping[str, str], role: Role
 ) -> dict[str, MemberModel]:
-    """Return a member per address. `role` applies only to new members, who get no email yet."""
+    """Return a member per address. Only new members get the phone and `role`. Sends no email."""
     division = await context.get_division()
     memberships = (
-        await context.db.scalars(select(MemberModel).where(MemberModel.email.in_(emails)))
-    ).all()
-    existing_members = {
-        member.email: member for member in memberships if member.division_id == division.id
-    }
-    chosen_languages = {member.email: member.language for member in memberships if member.user_id}
-    members = {
-        email: existing_members.get(email)
-        or MemberModel(
-            division_id=division.id,
-            email=email,
-            role=role,
-            language=chosen_languages.get(email, division.language),
+        await context.db.scalars(
+            select(MemberModel).where(MemberModel.email.in_(list(phone_by_email)))
         )
-        for email in emails
-    }
-    context.db.add_all(members.values())
+    ).all()
+    members = {member.email: member for member in memberships if member.division_id == division.id}
+    chosen_languages = {member.email: member.language for member in memberships if member.user_id}
+    new_rows = [
+        {
+            "id": uuid4(),
+            "division_id": division.id,
+            "email": email,
+            "phone": phone,
+            "role": role,
+            "language": chosen_languages.get(email, division.language),
+        }
+        for email, phone in phone_by_email.items()
+        if email not in members
+    ]
+    if new_rows:
+        statement = build_bulk_insert(MemberModel, new_rows).returning(MemberModel)
+        members |= {member.email: member for member in await context.db.scalars(statement)}
     await require_row_limit(
         context.db,
         MemberModel,
         MemberModel.division_id == division.id,
         max_row_count=MAX_MEMBER_COUNT,
     )
-    return members
+    return {email: members[email] for email in phone_by_email}
 
 
 async def invite_members(
@@ -54,7 +58,7 @@ async def invite_members(
     """Invite each address and link it to the players. An active member keeps their role."""
     await require_in_division(context.db, PlayerModel, invitation.player_ids, context.division_id)
     members = await get_or_create_members(
-        context=context, emails=invitation.emails, role=invitation.role
+        context=context, phone_by_email=dict.fromkeys(invitation.emails, ""), role=invitation.role
     )
     invitees = {
         email: member for email, member in members.items() if member.status != MemberStatus.ACTIVE

@@ -4,11 +4,19 @@ from sqlalchemy.exc import IntegrityError
 from ruckcall.auth.caller import Caller
 from ruckcall.divisions.revisions import WriteContext
 from ruckcall.errors import ApiError, ErrorCode
+from ruckcall.models import DivisionScopedModel
 from ruckcall.notifications.notifier import SessionEvent
 from ruckcall.outbox.context import build_mutation_context
 from ruckcall.outbox.handlers import HANDLER_BY_KIND
 from ruckcall.outbox.models import OutboxResultModel, OutboxStatus
 from ruckcall.outbox.schemas import OutboxItem, OutboxResult
+from ruckcall.players.models import PlayerModel
+from ruckcall.training_sessions.models import TrainingSessionModel
+
+MODEL_BY_ID_FIELD: dict[str, type[DivisionScopedModel]] = {
+    "session_id": TrainingSessionModel,
+    "player_id": PlayerModel,
+}
 
 
 async def apply_items(
@@ -22,6 +30,7 @@ async def apply_items(
         )
     )
     result_by_id = {result.id: result for result in stored_results}
+    await preload_entities(context=context, items=items)
     session_events: list[SessionEvent] = []
     for item in items:
         if item.id in result_by_id:
@@ -33,6 +42,19 @@ async def apply_items(
         )
     context.db.add_all(result_by_id.values())
     return [OutboxResult.model_validate(result_by_id[item.id]) for item in items], session_events
+
+
+async def preload_entities(*, context: WriteContext, items: list[OutboxItem]) -> None:
+    """Load the sessions and players that `items` name, so that `get_entity` needs no query."""
+    for field_name, model in MODEL_BY_ID_FIELD.items():
+        if entity_ids := {getattr(item.payload, field_name, None) for item in items} - {None}:
+            entities = await context.db.scalars(
+                select(model).where(
+                    model.id.in_(entity_ids), model.division_id == context.division_id
+                )
+            )
+            # The identity map holds only weak references.
+            context.db.info[model] = entities.all()
 
 
 async def apply_item(

@@ -1,3 +1,4 @@
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,13 +16,15 @@ from ruckcall.players.schemas import (
     UpdateHealthRecord,
     UpdatePlayer,
 )
-from ruckcall.queries import require_in_division, require_row_limit
+from ruckcall.queries import build_bulk_insert, require_in_division, require_row_limit
 from ruckcall.tours.attachments import delete_attachments
 from ruckcall.tours.models import ReceiptModel, TravelDocumentModel
 
 
-async def add_players(*, context: WriteContext, players: list[PlayerModel]) -> None:
-    context.db.add_all(players)
+async def add_players(*, context: WriteContext, players: Sequence[Mapping[str, object]]) -> None:
+    """Insert `players`, which are column values that include `id`."""
+    if rows := [{**player, "division_id": context.division_id} for player in players]:
+        await context.db.execute(build_bulk_insert(PlayerModel, rows))
     await require_row_limit(
         context.db,
         PlayerModel,
@@ -40,13 +43,11 @@ async def require_known_position(*, context: WriteContext, position: str | None)
 
 async def create_player(*, context: MutationContext, mutation: CreatePlayer) -> None:
     await require_known_position(context=context, position=mutation.player.position)
-    player = PlayerModel(division_id=context.division_id, **mutation.player.model_dump())
-    await add_players(context=context, players=[player])
+    await add_players(context=context, players=[mutation.player.model_dump()])
 
 
 async def create_trial_player(*, context: MutationContext, mutation: CreateTrialPlayer) -> None:
-    player = PlayerModel(id=mutation.id, division_id=context.division_id, name=mutation.name)
-    await add_players(context=context, players=[player])
+    await add_players(context=context, players=[{"id": mutation.id, "name": mutation.name}])
 
 
 async def update_player(*, context: MutationContext, mutation: UpdatePlayer) -> None:

@@ -3,7 +3,6 @@
 from uuid import UUID
 
 from sqlalchemy import update
-from sqlalchemy.dialects.postgresql import insert
 
 from ruckcall.divisions.revisions import WriteContext
 from ruckcall.members.family_links import add_family_links
@@ -12,6 +11,7 @@ from ruckcall.members.models import MemberModel, MemberStatus
 from ruckcall.members.roles import Role
 from ruckcall.players.models import HealthRecordModel, PlayerModel
 from ruckcall.players.service import add_players
+from ruckcall.queries import build_bulk_insert
 from ruckcall.roster_import.parsing import ParsedRoster
 from ruckcall.roster_import.plan import ImportPlan
 from ruckcall.roster_import.schemas import (
@@ -27,12 +27,7 @@ async def write_players(*, context: WriteContext, plan: ImportPlan) -> None:
     division = await context.get_division()
     division.positions = [*division.positions, *plan.new_positions]
     new_players = [
-        PlayerModel(
-            id=player.id,
-            division_id=context.division_id,
-            name=player.name,
-            **player.get_attributes(PLAYER_FIELDS),
-        )
+        {"id": player.id, "name": player.name, **player.get_attributes(PLAYER_FIELDS)}
         for player in plan.list_players(ImportPlayerStatus.NEW)
     ]
     await add_players(context=context, players=new_players)
@@ -52,16 +47,16 @@ async def write_health_records(*, context: WriteContext, plan: ImportPlan, membe
         if any(field in HEALTH_FIELDS for field in player.changed_fields)
     ]
     if rows:
-        statement = insert(HealthRecordModel)
+        statement = build_bulk_insert(HealthRecordModel, rows)
         upsert = statement.on_conflict_do_update(
             index_elements=[HealthRecordModel.player_id], set_=dict(statement.excluded.items())
         )
-        await context.db.execute(upsert, rows)
+        await context.db.execute(upsert)
 
 
 async def write_families(*, context: WriteContext, plan: ImportPlan) -> list[MemberModel]:
     members = await get_or_create_members(
-        context=context, emails=list(plan.phone_by_email), role=Role.FAMILY
+        context=context, phone_by_email=plan.phone_by_email, role=Role.FAMILY
     )
     for email, member in members.items():
         # An active member maintains their own phone number, and may have chosen to give none.
