@@ -35,6 +35,12 @@ export interface ClientResult<Data> {
   error?: unknown;
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('signal is aborted'))),
+  );
+}
+
 export class Api {
   private readonly services: Pick<DeviceServices, 'apiUrl' | 'fetch'>;
   private readonly authorization: Authorization | undefined;
@@ -89,7 +95,11 @@ export class Api {
     this.activeRequests.add(controller);
     callerSignal?.addEventListener('abort', abortRequest);
     try {
-      return await task({ client, headers, signal, extendTimeout });
+      // The race ends a task that ignores `signal`, which would otherwise block its queue forever.
+      return await Promise.race([
+        rejectOnAbort(signal),
+        task({ client, headers, signal, extendTimeout }),
+      ]);
     } catch (error) {
       if (!(error instanceof ApiError) || signal.aborted) {
         throw new NetworkError('request failed or was aborted', { cause: error });

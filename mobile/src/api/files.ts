@@ -22,9 +22,11 @@ export function useFileQuery(
     queryKey: ['file', fileKey],
     queryFn: () =>
       api.runRequest(
-        async ({ client }) => {
+        async ({ client, signal }) => {
           const params = { path: { file_key: fileKey } };
           const result = await client.GET('/files/{file_key}', { params, parseAs: 'arrayBuffer' });
+          // A file that arrives after a sign-out must not reach the disk.
+          if (signal.aborted) throw new Error('signal is aborted');
           const bytes = new Uint8Array(unwrapResult(result));
           const contentType = result.response.headers.get('Content-Type') ?? '';
           return {

@@ -1,5 +1,26 @@
 import type { SyncStore } from './state';
 
+/** When a request was sent and its response received, in device time. */
+export interface RoundTrip {
+  sentAtMs: number;
+  receivedAtMs: number;
+}
+
+/**
+ * Keeps `previousOffsetMs` while it puts `serverTime` within the round trip, so that a slow response,
+ * or one delivered after the app was suspended, does not shift the clock.
+ */
+export function estimateServerOffsetMs(
+  previousOffsetMs: number,
+  serverTime: string,
+  { sentAtMs, receivedAtMs }: RoundTrip,
+): number {
+  const serverTimeMs = Date.parse(serverTime);
+  const deviceTimeMs = serverTimeMs - previousOffsetMs;
+  const isConsistent = sentAtMs <= deviceTimeMs && deviceTimeMs <= receivedAtMs;
+  return isConsistent ? previousOffsetMs : serverTimeMs - receivedAtMs;
+}
+
 export function getServerOffsetMs(store: SyncStore): number {
   return store.getState().snapshot?.cursor.serverOffsetMs ?? 0;
 }

@@ -3,7 +3,7 @@ import type { Mutation, TrainingSession } from '@/api/schema';
 import type { DeviceServices, Unsubscribe } from '@/device/device-services';
 import { removeById } from '@/lib/collections';
 
-import { createLocalNotifier } from './notifier';
+import type { NotifierFactory } from './notifier';
 import { enqueueMutations } from './outbox';
 import { RetryingTask } from './retry';
 import { openRevisionStream } from './revision-stream';
@@ -21,6 +21,7 @@ interface MemberSessionOptions {
   store: SyncStore;
   authorization: Authorization;
   clientId: string;
+  createNotifier: NotifierFactory;
 }
 
 /** One member's sign-in on this phone: it decides when to sync and upload. */
@@ -40,8 +41,16 @@ export class MemberSession implements SyncContext {
   private closeRevisionStream: Unsubscribe | undefined;
   private debounceTimeout: ReturnType<typeof setTimeout> | undefined;
   private announcedRevision = 0;
+  private isForeground = true;
 
-  constructor({ services, storage, store, authorization, clientId }: MemberSessionOptions) {
+  constructor({
+    services,
+    storage,
+    store,
+    authorization,
+    clientId,
+    createNotifier,
+  }: MemberSessionOptions) {
     this.id = services.generateUuid();
     this.services = services;
     this.storage = storage;
@@ -49,7 +58,7 @@ export class MemberSession implements SyncContext {
     this.clientId = clientId;
     this.api = new Api(services, authorization);
     this.signal = this.controller.signal;
-    const notifier = createLocalNotifier(this);
+    const notifier = createNotifier(this);
     this.syncTask = new RetryingTask(async () => {
       if (await syncOnce(this, notifier)) void this.syncTask.requestRun();
     }, this.signal);
@@ -62,9 +71,11 @@ export class MemberSession implements SyncContext {
     const { lifecycle } = this.services;
     this.subscriptions = [
       lifecycle.subscribeToConnectivity(() => this.resumeSyncing()),
-      lifecycle.subscribeToForeground((isForeground) =>
-        isForeground ? this.resumeSyncing() : this.closeRevisionStream?.(),
-      ),
+      lifecycle.subscribeToForeground((isForeground) => {
+        this.isForeground = isForeground;
+        if (isForeground) this.resumeSyncing();
+        else this.closeRevisionStream?.();
+      }),
     ];
     this.resumeSyncing();
   }
@@ -135,6 +146,7 @@ export class MemberSession implements SyncContext {
 
   private resumeSyncing(): void {
     void this.syncNow();
+    if (!this.isForeground) return;
     this.closeRevisionStream?.();
     this.closeRevisionStream = openRevisionStream(this.api, {
       onRevision: (revision) => this.announceRevision(revision),

@@ -1,6 +1,4 @@
 import type { SyncResponse } from '@/api/schema';
-import { getFormatter } from '@/i18n/formatter';
-import { i18n } from '@/i18n/i18n';
 import { findById } from '@/lib/collections';
 import { isOpenToFamilies, sortByStart } from '@/lib/training-sessions';
 
@@ -11,23 +9,7 @@ export interface Notifier {
   notifySessionCreated: (divisionId: string, sessionId: string) => Promise<void>;
 }
 
-export function createLocalNotifier({ services, store }: SyncContext): Notifier {
-  return {
-    async notifySessionCreated(divisionId, sessionId) {
-      const { view } = store.getState();
-      const session = findById(view?.trainingSessions ?? [], sessionId);
-      if (view === null || session === undefined) return;
-      await services.notifications.scheduleNotification({
-        id: `session-created-${divisionId}`,
-        title: i18n.t('sessions.notification.title', { division: view.roster.division.name }),
-        body: `${getFormatter(i18n.language).formatDayAndTime(session.startsAt)} · ${session.location}`,
-        channelName: i18n.t('sessions.notification.channel'),
-        target: { sessionId, tab: 'responses' },
-        date: null,
-      });
-    },
-  };
-}
+export type NotifierFactory = (context: SyncContext) => Notifier;
 
 /** Notifies once, of the earliest new session, when `response` answers an incremental sync. */
 export async function notifyNewSessions(

@@ -1,6 +1,7 @@
 import type { SyncResponse, TrainingSession } from '@/api/schema';
 import { findById, indexById } from '@/lib/collections';
 
+import { estimateServerOffsetMs, type RoundTrip } from './clock';
 import type { Snapshot } from './state';
 
 function selectAggregates<Aggregate extends { id: string }>(
@@ -16,7 +17,7 @@ function selectAggregates<Aggregate extends { id: string }>(
 export function mergeSyncResponse(
   previous: Snapshot | null,
   response: SyncResponse,
-  receivedAtMs: number,
+  roundTrip: RoundTrip,
 ): Snapshot {
   const roster = response.roster ?? previous?.roster;
   if (roster === undefined) throw new Error('the first sync response has no roster');
@@ -39,8 +40,12 @@ export function mergeSyncResponse(
     tours,
     cursor: {
       revision: isComplete ? response.revision : null,
-      serverOffsetMs: Date.parse(response.serverTime) - receivedAtMs,
-      syncedAtMs: receivedAtMs,
+      serverOffsetMs: estimateServerOffsetMs(
+        previous?.cursor.serverOffsetMs ?? 0,
+        response.serverTime,
+        roundTrip,
+      ),
+      syncedAtMs: roundTrip.receivedAtMs,
       areHealthRecordsExpired,
     },
   };

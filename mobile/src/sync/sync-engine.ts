@@ -3,6 +3,7 @@ import type { OutboxResult, SyncResponse } from '@/api/schema';
 import { removeById } from '@/lib/collections';
 
 import { collectMoveNotices } from './board-notices';
+import type { RoundTrip } from './clock';
 import { type Notifier, notifyNewSessions } from './notifier';
 import { applyFailures, deleteStoredFiles } from './outbox';
 import { runBestEffort } from './retry';
@@ -72,10 +73,11 @@ async function sendBatch(context: SyncContext, batch: readonly OutboxEntry[]): P
 async function storeExchange(
   context: SyncContext,
   { results, syncResponse }: Exchange,
+  roundTrip: RoundTrip,
 ): Promise<void> {
   const previous = context.store.getState();
   const snapshot = syncResponse
-    ? mergeSyncResponse(previous.snapshot, syncResponse, Date.now())
+    ? mergeSyncResponse(previous.snapshot, syncResponse, roundTrip)
     : previous.snapshot;
   const appliedIds = results
     .filter((result) => result.status === 'applied')
@@ -111,6 +113,10 @@ async function deleteExpiredHealthRecords(context: SyncContext): Promise<void> {
   updateAndRebuildView(context.store, () => ({ snapshot }));
 }
 
+function needsFullSync({ snapshot }: SyncState): boolean {
+  return (snapshot?.cursor.revision ?? null) === null;
+}
+
 function classifyFailure(error: unknown): SyncState['syncFailure'] {
   if (error instanceof StorageError) return 'storage';
   return error instanceof NetworkError ? 'network' : 'server';
@@ -122,17 +128,21 @@ export async function syncOnce(context: SyncContext, notifier: Notifier): Promis
   try {
     await deleteExpiredHealthRecords(context);
     const batch = await readBatch(context);
+    const sentAtMs = Date.now();
     const exchange = await sendBatch(context, batch);
     const previous = store.getState();
-    await storeExchange(context, exchange);
+    await storeExchange(context, exchange, { sentAtMs, receivedAtMs: Date.now() });
     if (exchange.syncResponse !== null && !signal.aborted) {
       collectMoveNotices(context, previous, exchange.syncResponse);
       runBestEffort(notifyNewSessions(notifier, previous, exchange.syncResponse));
+      // Repeating the request at once would return the same response.
+      if (needsFullSync(previous) && needsFullSync(store.getState())) {
+        throw new Error('the full sync response lacks an aggregate that its id lists name');
+      }
     }
   } catch (error) {
     store.setState({ syncFailure: classifyFailure(error) });
     throw error;
   }
-  const { snapshot, outbox } = store.getState();
-  return (snapshot?.cursor.revision ?? null) === null || outbox.some(isPending);
+  return needsFullSync(store.getState()) || store.getState().outbox.some(isPending);
 }

@@ -4,6 +4,7 @@ import { runBestEffort } from './retry';
 import { deleteCache } from './storage/cache-table';
 import { deleteCredentials } from './storage/credentials';
 import { deleteAllEntries } from './storage/queue-table';
+import { writeSetting } from './storage/settings-table';
 import { guardStorage, type Storage } from './storage/storage';
 
 /** Each scope includes the ones before it. `everything` adds the queues and their files. */
@@ -20,6 +21,7 @@ export async function deleteLocalData(
   await Promise.all([
     deleteCredentials(services.secureStorage),
     storage.runTransaction(async (database) => {
+      await writeSetting(database, 'isSignedIn', false);
       if (scope !== 'credentials') await deleteCache(database);
       if (scope === 'everything') await deleteAllEntries(database);
     }),

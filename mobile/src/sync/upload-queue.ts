@@ -3,7 +3,7 @@ import type { ErrorCode } from '@/api/schema';
 import { uploadFile } from '@/api/upload';
 import { findById, removeById } from '@/lib/collections';
 
-import { applyFailures, buildEntry } from './outbox';
+import { applyFailures, buildEntry, deleteStoredFiles } from './outbox';
 import { isPending, updateAndRebuildView, type UploadDraft, type UploadEntry } from './state';
 import {
   deleteEntries,
@@ -22,8 +22,14 @@ export async function enqueueUpload(
   fileUri: string,
 ): Promise<void> {
   const entry = buildEntry(context, draft);
-  await guardStorage('storeFile', () => context.services.fileStore.storeFile(fileUri, draft.id));
-  await commitTransaction(context, (database) => insertEntries(database, 'uploads', [entry]));
+  try {
+    await guardStorage('storeFile', () => context.services.fileStore.storeFile(fileUri, draft.id));
+    await commitTransaction(context, (database) => insertEntries(database, 'uploads', [entry]));
+  } catch (error) {
+    // No entry references the copy, and a sign-out may already have deleted the other files.
+    deleteStoredFiles(context, [entry]);
+    throw error;
+  }
   context.store.setState(({ uploads }) => ({ uploads: [...uploads, entry] }));
 }
 

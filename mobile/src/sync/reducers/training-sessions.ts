@@ -86,6 +86,12 @@ export function reduceSchedule(
   }
 }
 
+/** Returns `at`, or the running block's start if that is later. */
+function getBlockEndTime(session: TrainingSession, at: string): string {
+  const startedAt = findRunningBlock(session)?.startedAt ?? at;
+  return Date.parse(at) < Date.parse(startedAt) ? startedAt : at;
+}
+
 function advanceBlock(
   session: TrainingSession,
   { fromBlockId, at }: AdvanceBlock,
@@ -96,9 +102,10 @@ function advanceBlock(
       : findRunningBlock(session)?.id === fromBlockId;
   if (!isCurrentStep) return session;
   const nextBlock = findNextBlock(session);
+  const advancedAt = getBlockEndTime(session, at);
   const blocks = session.blocks.map((block) => {
-    if (block.id === fromBlockId) return { ...block, endedAt: at };
-    return block === nextBlock ? { ...block, startedAt: at } : block;
+    if (block.id === fromBlockId) return { ...block, endedAt: advancedAt };
+    return block === nextBlock ? { ...block, startedAt: advancedAt } : block;
   });
   return { ...session, status: 'live', startedAt: session.startedAt ?? at, blocks };
 }
@@ -106,11 +113,9 @@ function advanceBlock(
 function endSession(session: TrainingSession, at: string): TrainingSession {
   if (!isOpen(session)) return session;
   const runningBlock = findRunningBlock(session);
-  const blocks = session.blocks.map((block) => {
-    if (block !== runningBlock) return block;
-    const isBeforeStart = Date.parse(at) < Date.parse(runningBlock.startedAt);
-    return { ...block, endedAt: isBeforeStart ? runningBlock.startedAt : at };
-  });
+  const blocks = session.blocks.map((block) =>
+    block === runningBlock ? { ...block, endedAt: getBlockEndTime(session, at) } : block,
+  );
   return { ...session, status: 'ended', endedAt: at, blocks };
 }
 
@@ -125,7 +130,8 @@ export function reduceTrainingSession(
     case 'end_training_session':
       return endSession(session, mutation.at);
     case 'set_response': {
-      const { playerId, answer, note = null, at } = mutation;
+      const { playerId, answer, at } = mutation;
+      const note = mutation.note === '' ? null : (mutation.note ?? null);
       const response = { playerId, answer, note, at, byMemberId: author.memberId };
       return { ...session, responses: upsertUnlessSuperseded(session.responses, response) };
     }

@@ -1,7 +1,7 @@
 import type { Database } from '@/device/device-services';
 
 // `PRAGMA user_version` counts the scripts that have run. Append a script; never edit one.
-const MIGRATIONS = [
+export const MIGRATIONS = [
   `CREATE TABLE setting (key TEXT PRIMARY KEY, value TEXT NOT NULL);
    CREATE TABLE cache (key TEXT PRIMARY KEY, value TEXT NOT NULL);
    CREATE TABLE queue_entry (

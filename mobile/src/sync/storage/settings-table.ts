@@ -20,6 +20,7 @@ interface Settings {
   clientId: string;
   /** The member whom the cache and the queues belong to. */
   ownerMemberId: string;
+  isSignedIn: boolean;
 }
 
 export async function readSetting<Key extends keyof Settings>(
