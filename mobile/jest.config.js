@@ -12,6 +12,15 @@ function buildProject(platform) {
       '^@dev/(.*)$': '<rootDir>/../dev/$1',
       '^@tests/(.*)$': '<rootDir>/tests/$1',
     },
+    transform: {
+      // The preset's own options, plus the flag with which Metro enables React Compiler.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
+    // Expo's ReadableStream polyfill delivers its chunks in microtasks.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   };
