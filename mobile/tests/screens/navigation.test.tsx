@@ -1,0 +1,228 @@
+import { readdirSync } from 'node:fs';
+
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+import { SyncBanner } from '@/components/changes/sync-banner';
+import { en } from '@/i18n/en';
+import { i18n } from '@/i18n/i18n';
+import { ALLERGY, buildTeam } from '@tests/support/division';
+import {
+  advanceScreenTime,
+  APP_DIRECTORY,
+  preparePhone,
+  pressControl,
+  renderApp,
+} from '@tests/support/render-app';
+import { getMarks } from '@tests/support/test-phone';
+
+const PARAMETERS = {
+  sessionId: 'session-1',
+  playerId: 'ada',
+  tourId: 'tour-1',
+  memberId: 'coach',
+  fileKey: 'file-1',
+};
+
+const BODY_BY_PATH = {
+  '/account': {
+    email: 'sam@example.com',
+    displayName: 'Sam',
+    phone: '',
+    language: 'en',
+    sessionEmailsEnabled: true,
+    hasPassword: true,
+    requiresCurrentPassword: true,
+    memberships: [],
+  },
+  '/members': [
+    {
+      id: 'coach',
+      displayName: 'Sam coach',
+      email: 'coach@example.com',
+      phone: '',
+      role: 'coach',
+      state: 'active',
+      invitedAt: null,
+      playerIds: [],
+    },
+  ],
+  '/attendance/history': {
+    sessions: [{ id: 'past', startsAt: '2027-01-09T10:00:00Z', arrivedCount: 4, playerCount: 5 }],
+    missedLastThreePlayerIds: ['ben'],
+  },
+  '/players/ada/attendance': {
+    attendedCount: 1,
+    sessionCount: 1,
+    recentSessions: [{ sessionId: 'past', startsAt: '2027-01-09T10:00:00Z', attended: true }],
+  },
+};
+
+const ROUTES = [
+  ['/sign-in', undefined, en.auth.emailLink],
+  ['/magic', undefined, en.auth.pasteLink.title],
+  ['/+not-found', 'family', en.errors.notFound.title],
+  ['/', 'coach', 'Top pitch'],
+  ['/', 'family', 'Ada'],
+  ['/changes', 'family', en.changes.empty.title],
+  ['/files/[fileKey]?title=Passport', 'family', 'Passport'],
+  ['/history', 'coach', 'Ben'],
+  ['/medical', 'coach', 'Dr Rao'],
+  ['/members', 'admin', 'Sam coach'],
+  ['/members/invite', 'admin', en.members.invitePeople],
+  ['/members/[memberId]', 'admin', 'Sam coach'],
+  ['/players', 'coach', 'Eli'],
+  ['/players/import', 'admin', en.rosterImport.title],
+  ['/players/new', 'admin', en.players.newPlayer],
+  ['/players/[playerId]', 'coach', ALLERGY],
+  ['/players/[playerId]/edit', 'admin', en.players.editPlayer],
+  ['/sessions', 'family', 'Top pitch'],
+  ['/sessions/new', 'head_coach', en.sessions.newSession],
+  ['/sessions/[sessionId]', 'head_coach', 'Eli'],
+  ['/sessions/[sessionId]?tab=teams', 'head_coach', en.teams.bibs.blue],
+  ['/sessions/[sessionId]?tab=live', 'head_coach', 'Tackling'],
+  ['/sessions/[sessionId]/attendance', 'coach', 'Eli'],
+  ['/sessions/[sessionId]/cancel', 'head_coach', en.sessions.cancel.action],
+  ['/sessions/[sessionId]/edit', 'head_coach', en.sessions.edit],
+  ['/settings', 'admin', en.auth.signOut],
+  ['/settings/deactivate', 'family', en.settings.deactivate.title],
+  ['/settings/division', 'admin', en.settings.division.title],
+  ['/settings/password', 'family', en.settings.password.title],
+  ['/settings/profile', 'family', en.settings.profile.title],
+  ['/tours', 'family', 'Cardiff'],
+  ['/tours/new', 'admin', en.tours.newTour],
+  ['/tours/[tourId]', 'head_coach', 'Cardiff'],
+  ['/tours/[tourId]', 'family', 'Passport'],
+  ['/tours/[tourId]/edit', 'admin', en.tours.editTour],
+  ['/tours/[tourId]/travelers/[playerId]', 'head_coach', 'Passport'],
+  ['/tours/[tourId]/travelers/[playerId]/receipt', 'family', en.tours.receipts.send],
+] as const;
+
+describe('routes', () => {
+  it('are all listed in ROUTES', () => {
+    const routes = readdirSync(APP_DIRECTORY, { recursive: true, encoding: 'utf8' })
+      .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+      .map((file) => `/${file.replace(/\(\w+\)\/|\/?index|\.tsx$/g, '')}`);
+
+    expect(new Set(ROUTES.map(([route]) => route.split('?')[0]))).toEqual(new Set(routes));
+  });
+
+  it.each(ROUTES)('%s opens for role %s and shows "%s"', async (route, role, expectedText) => {
+    const teams = [buildTeam('blue', ['ada', 'ben']), buildTeam('red', ['cai', 'dev'])];
+    const phone = await preparePhone(role, { session: { teams } });
+    for (const [path, body] of Object.entries(BODY_BY_PATH)) {
+      phone.handlerByPath.set(path, () => Response.json(body));
+    }
+    phone.handlerByPath.set(
+      '/files/file-1',
+      () => new Response('image content', { headers: { 'Content-Type': 'image/png' } }),
+    );
+
+    await renderApp(
+      phone,
+      route.replace(/\[(\w+)\]/g, (_match, name) => PARAMETERS[name]),
+    );
+
+    expect(screen.getAllByText(expectedText, { exact: false })[0]).toBeOnTheScreen();
+  });
+
+  it("deny a family its own child's health record", async () => {
+    await renderApp(await preparePhone('family'), '/players/ada');
+
+    expect(screen.getByRole('heading', { name: en.errors.denied.title })).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['coach', ['index', 'sessions', 'players', 'tours', 'medical']],
+  ['family', ['index', 'sessions', 'tours', 'medical']],
+])('gives role %s the tabs %j', async (role, expectedTabs) => {
+  await renderApp(await preparePhone(role));
+
+  const tabs = Object.entries(en.common.tabs).filter(([, name]) =>
+    screen.queryByRole('tab', { name }),
+  );
+  expect(tabs.map(([key]) => key)).toEqual(expectedTabs);
+});
+
+it('opens the session of a tapped notification', async () => {
+  const phone = await preparePhone('family');
+  await renderApp(phone);
+
+  act(
+    () => void phone.device.events.emit('notificationTap', { sessionId: 'session-1', tab: 'live' }),
+  );
+  await advanceScreenTime();
+
+  expect(screen).toHavePathnameWithParams('/sessions/session-1?tab=live');
+});
+
+describe('SelectField', () => {
+  const label = en.players.health.bloodType;
+  const isIos = Platform.OS === 'ios';
+
+  it('starts collapsed only on iOS', async () => {
+    await renderApp(await preparePhone('admin'), '/players/ada/edit');
+
+    expect(screen.queryAllByLabelText(label)).toHaveLength(isIos ? 0 : 1);
+  });
+
+  it('passes the picked value to its form', async () => {
+    const phone = await preparePhone('admin');
+    await renderApp(phone, '/players/ada/edit');
+    if (isIos) await pressControl(`${label}, O+`);
+
+    fireEvent(screen.getByLabelText(label), 'valueChange', 'AB+');
+    await pressControl(new RegExp(`^${en.common.save}`));
+
+    expect(phone.api.division.data.roster.healthRecords).toMatchObject([{ bloodType: 'AB+' }]);
+  });
+});
+
+describe('a render error', () => {
+  const bannerText = i18n.t('changes.banner.network', { count: 1 });
+  let phone;
+  let shouldThrow;
+  let consoleSpy;
+
+  function FaultyRoute() {
+    if (shouldThrow) throw new Error('render failed');
+    return <SyncBanner />;
+  }
+
+  beforeEach(async () => {
+    // React logs every error that a boundary catches.
+    consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+    shouldThrow = true;
+    phone = await preparePhone('coach');
+    phone.api.isOffline = true;
+    await renderApp(phone, '/sessions/session-1/attendance', { '(member)/changes': FaultyRoute });
+    await pressControl(/^Ada:/);
+    await pressControl(bannerText);
+  });
+
+  afterEach(() => consoleSpy.mockRestore());
+
+  it('shows the recovery screen while the outbox keeps sending', async () => {
+    phone.api.isOffline = false;
+
+    await advanceScreenTime(15_000);
+
+    expect(screen.getByRole('heading', { name: en.errors.render.title })).toBeOnTheScreen();
+    expect(getMarks(phone.api.division.data)).toEqual({ ada: 'arrived' });
+  });
+
+  it('renders the app again on Retry, with the mark still queued', async () => {
+    shouldThrow = false;
+
+    await pressControl(en.common.retry);
+
+    expect(screen.getByRole('button', { name: bannerText })).toBeOnTheScreen();
+  });
+
+  it('leaves the failing route on Go to Home', async () => {
+    await pressControl(en.common.goHome);
+
+    expect(screen.getByRole('tab', { name: en.common.tabs.index })).toBeSelected();
+  });
+});
