@@ -1,12 +1,16 @@
 import path from 'node:path';
 
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/shell/app-providers';
 
 import { advanceTime, startApi, startPhone, TestPhone } from './test-phone';
 
 export const APP_DIRECTORY = path.resolve(__dirname, '../../src/app');
+
+// Importing the routes here keeps their first transform out of the first test's timeout.
+const routeContext = getMockContext(APP_DIRECTORY);
+for (const key of routeContext.keys()) routeContext(key);
 
 /** Returns a phone whose app is closed. It is signed in and synced when `role` is given. */
 export async function preparePhone(role?, divisionOptions?) {
