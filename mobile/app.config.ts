@@ -64,7 +64,7 @@ const STATIC_CONFIG: ExpoConfig = {
     ['./plugins/with-android-min-sdk.ts', { minSdkVersion: 29 }],
     './plugins/with-ios-backup-exclusion.ts',
     './plugins/with-ios-local-notifications-only.ts',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-sqlite', { useSQLCipher: true }],

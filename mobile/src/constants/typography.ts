@@ -6,6 +6,8 @@ const SEMIBOLD = 'WorkSans_600SemiBold';
 const DISPLAY = {
   fontFamily: 'BarlowCondensed_700Bold_Italic',
   textTransform: 'uppercase',
+  // Android clips an italic glyph that overhangs its box.
+  paddingRight: 2,
 } as const;
 
 export const TEXT_VARIANTS = {

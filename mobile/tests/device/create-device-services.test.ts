@@ -5,7 +5,7 @@ import { createDeviceServices } from '@/device/create-device-services';
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: 'https://example.com' } } }));
-jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 

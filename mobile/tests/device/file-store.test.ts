@@ -4,7 +4,7 @@ import { fileStore } from '@/device/file-store';
 
 import { clearFileSystem, createFile } from './file-system-support';
 
-jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('@react-native-documents/viewer', () => ({}));
 
 beforeEach(clearFileSystem);
 afterEach(() => jest.restoreAllMocks());

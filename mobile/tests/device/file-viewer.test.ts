@@ -1,33 +1,23 @@
-import { startActivityAsync } from 'expo-intent-launcher';
-import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { viewDocument } from '@react-native-documents/viewer';
 
 import { openFile } from '@/device/file-viewer';
 
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri) => ({ contentUri: uri.replace('file://', 'content://provider') })),
-}));
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }));
 
 describe('openFile', () => {
-  it('grants an Android viewer read access to a content URI', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-
+  it('grants the system viewer read access to the file', async () => {
     await openFile('file:///passport.pdf', 'application/pdf');
 
-    expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.VIEW', {
-      data: 'content://provider/passport.pdf',
-      type: 'application/pdf',
-      flags: 1,
+    expect(viewDocument).toHaveBeenCalledWith({
+      uri: 'file:///passport.pdf',
+      mimeType: 'application/pdf',
+      grantPermissions: 'read',
     });
   });
 
-  it('opens the share sheet on iOS', async () => {
-    jest.replaceProperty(Platform, 'OS', 'ios');
+  it('rejects when no viewer handles the content type', async () => {
+    viewDocument.mockRejectedValueOnce(new Error('UNABLE_TO_OPEN_FILE_TYPE'));
 
-    await openFile('file:///passport.pdf', 'application/pdf');
-
-    expect(shareAsync).toHaveBeenCalledWith('file:///passport.pdf');
+    await expect(openFile('file:///passport.pdf', 'application/pdf')).rejects.toThrow();
   });
 });

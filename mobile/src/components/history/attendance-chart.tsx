@@ -35,9 +35,7 @@ export function AttendanceChart({
           onPress={() => router.push(`/sessions/${id}/attendance`)}
           style={styles.column}
         >
-          <Text variant="number" style={styles.count}>
-            {arrivedCount}
-          </Text>
+          <Text variant="number">{arrivedCount}</Text>
           <View style={[styles.track, { backgroundColor: colors.mutedSurface }]}>
             <View
               style={{
@@ -57,7 +55,6 @@ export function AttendanceChart({
 
 const styles = StyleSheet.create({
   column: { minWidth: CONTROL_HEIGHT.minimum, alignItems: 'center', gap: SPACING.xs },
-  count: { paddingHorizontal: 2 },
   track: {
     width: 28,
     height: 128,

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   },
   date: { minWidth: 36, alignItems: 'center', marginLeft: -SPACING.xs, marginRight: SPACING.xs },
   weekday: { textTransform: 'uppercase' },
-  day: { marginTop: -SPACING.xs, paddingHorizontal: 2 },
+  day: { marginTop: -SPACING.xs },
   cancelledTime: { textDecorationLine: 'line-through' },
 });

@@ -34,18 +34,12 @@ export function HeaderBar({ title, leading, trailing }: HeaderBarProps): ReactNo
       {title === undefined ? (
         <Row gap="xs">
           <Logo size={28} background="primary" foreground="surface" />
-          <Text
-            role="heading"
-            variant="heading"
-            color="primary"
-            allowFontScaling={false}
-            style={styles.title}
-          >
+          <Text role="heading" variant="heading" color="primary" allowFontScaling={false}>
             {t('common.appName')}
           </Text>
         </Row>
       ) : (
-        <Text role="heading" variant="title" isCentered style={styles.title}>
+        <Text role="heading" variant="title" isCentered>
           {title}
         </Text>
       )}
@@ -64,5 +58,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   trailing: { justifyContent: 'flex-end' },
-  title: { paddingHorizontal: 2 },
 });

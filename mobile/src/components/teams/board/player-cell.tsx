@@ -34,7 +34,7 @@ export function PlayerCell({ player }: { player: BoardPlayer }): ReactNode {
           </Caption>
         )}
       </Fill>
-      <Text variant="number" color="secondaryText" style={styles.level}>
+      <Text variant="number" color="secondaryText">
         {player.level}
       </Text>
     </Row>
@@ -43,5 +43,4 @@ export function PlayerCell({ player }: { player: BoardPlayer }): ReactNode {
 
 const styles = StyleSheet.create({
   cell: { flex: 1, paddingHorizontal: SPACING.sm },
-  level: { paddingRight: 2 },
 });
