@@ -78,10 +78,7 @@ test('the search ignores accents', async ({ openPhone }) => {
   await getButton(phone, 'Search players').click();
   await phone.getByRole('searchbox').fill('nunez');
 
-  await expect(phone.getByRole('button', { name: /: Not marked$/ })).toContainText([
-    'Inés Núñez',
-    'Tomás Núñez',
-  ]);
+  await expect(phone.getByRole('button', { name: /: Not marked$/ })).toHaveText([/Núñez/, /Núñez/]);
 });
 
 test('Undo clears the marks of "Mark the rest absent"', async ({ openPhone }) => {
