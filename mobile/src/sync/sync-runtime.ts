@@ -79,6 +79,9 @@ export abstract class SyncRuntime {
     runtime.store.setState({ preferences, ownerMemberId });
     if (credentials?.memberId === ownerMemberId) {
       await runtime.startMemberSession(credentials);
+    } else if (isSignedIn) {
+      // A teardown deleted the credentials, but its transaction did not commit.
+      await runtime.signOut('cache');
     } else {
       // Loading deletes the expired health records of a sign-in whose token expired.
       await loadCache(database);

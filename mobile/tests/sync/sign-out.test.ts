@@ -187,6 +187,16 @@ describe('signing out', () => {
     expect(await phone.readCacheText()).toBe('');
   });
 
+  it('deletes the cache at the next launch when SQLite failed to delete it', async () => {
+    await phone.setDatabaseReadOnly(true);
+    await expect(phone.runtime.signOut()).rejects.toThrow(StorageError);
+    await phone.setDatabaseReadOnly(false);
+
+    await phone.launchApp();
+
+    expect(await phone.readCacheText()).toBe('');
+  });
+
   it('stops all syncing after two concurrent sign-ins', async () => {
     await phone.runtime.signOut();
     const credentials = [api.createCredentials('coach'), api.createCredentials('coach')];
