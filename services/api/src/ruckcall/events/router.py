@@ -21,7 +21,7 @@ async def stream_events(
     events = stream_revisions(
         resources=resources,
         claims=claims,
-        division_id=caller.division_id,
+        caller=caller,
         shutdown_event=shutdown_event,
     )
     return EventSourceResponse(

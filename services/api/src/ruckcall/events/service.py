@@ -1,9 +1,9 @@
 import asyncio
 import json
+import random
 from collections.abc import AsyncIterator
 from contextlib import suppress
 from time import monotonic
-from uuid import UUID
 
 import anyio
 from sqlalchemy import select
@@ -11,7 +11,7 @@ from sqlalchemy.exc import OperationalError
 from sse_starlette import ServerSentEvent
 
 from ruckcall.auth.bearer_tokens import BearerClaims
-from ruckcall.auth.caller import load_caller
+from ruckcall.auth.caller import Caller, load_caller
 from ruckcall.database import Database
 from ruckcall.divisions.models import DivisionModel
 from ruckcall.errors import UnauthorizedError
@@ -19,6 +19,8 @@ from ruckcall.resources import Resources
 
 # Bounds how long a stream outlives a sign-out or a password change.
 REAUTHENTICATION_INTERVAL_SECONDS = 120
+# Spreads the many family syncs that follow a change, so that staff do not queue behind them.
+MAX_FAMILY_JITTER_SECONDS = 0.3
 
 
 async def load_revision(*, database: Database, claims: BearerClaims) -> int:
@@ -32,10 +34,10 @@ async def load_revision(*, database: Database, claims: BearerClaims) -> int:
 
 
 async def stream_revisions(
-    *, resources: Resources, claims: BearerClaims, division_id: UUID, shutdown_event: anyio.Event
+    *, resources: Resources, claims: BearerClaims, caller: Caller, shutdown_event: anyio.Event
 ) -> AsyncIterator[ServerSentEvent]:
     """Yield the current revision, then each new one, until access ends or the server stops."""
-    with resources.broadcaster.subscribe(division_id) as subscription:
+    with resources.broadcaster.subscribe(caller.division_id) as subscription:
         shutdown_task = asyncio.create_task(shutdown_event.wait())
         shutdown_task.add_done_callback(lambda _task: subscription.changed.set())
         reload_deadline = 0.0
@@ -55,6 +57,8 @@ async def stream_revisions(
                     await asyncio.wait_for(
                         subscription.changed.wait(), reload_deadline - monotonic()
                     )
+                if not caller.is_staff:
+                    await asyncio.sleep(random.uniform(0, MAX_FAMILY_JITTER_SECONDS))
         except (UnauthorizedError, OperationalError):
             return
         finally:
