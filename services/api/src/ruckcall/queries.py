@@ -48,16 +48,20 @@ async def require_row_limit(
         raise ConflictError(ErrorCode.LIMIT_REACHED, detail)
 
 
-def build_bulk_insert(model: type[Model], rows: Sequence[Mapping[str, object]]) -> Insert:
+def build_bulk_insert(
+    model: type[Model], rows: Sequence[Mapping[str, object]], **shared_values: object
+) -> Insert:
     """Bind one array per column, since the driver is slow with a parameter per value.
 
-    `rows` must be non-empty and have the same keys. A column default is evaluated only once.
+    `rows` must be non-empty, with the same keys and only scalar values. `shared_values` and the
+    column defaults, which are evaluated once, apply to every row.
     """
-    arrays = [
-        literal([row[name] for row in rows], ARRAY(model.__table__.columns[name].type))
-        for name in rows[0]
-    ]
-    return insert(model).from_select(list(rows[0]), select(*map(func.unnest, arrays)))
+    columns = model.__table__.columns
+    arrays = [literal([row[name] for row in rows], ARRAY(columns[name].type)) for name in rows[0]]
+    constants = [literal(value, columns[name].type) for name, value in shared_values.items()]
+    return insert(model).from_select(
+        [*rows[0], *shared_values], select(*map(func.unnest, arrays), *constants)
+    )
 
 
 def select_schema_columns(model: type[Model], schema: type[Schema]) -> Select[*tuple[Any, ...]]:

@@ -23,8 +23,9 @@ from ruckcall.tours.models import ReceiptModel, TravelDocumentModel
 
 async def add_players(*, context: WriteContext, players: Sequence[Mapping[str, object]]) -> None:
     """Insert `players`, which are column values that include `id`."""
-    if rows := [{**player, "division_id": context.division_id} for player in players]:
-        await context.db.execute(build_bulk_insert(PlayerModel, rows))
+    if players:
+        statement = build_bulk_insert(PlayerModel, players, division_id=context.division_id)
+        await context.db.execute(statement)
     await require_row_limit(
         context.db,
         PlayerModel,
