@@ -11,6 +11,6 @@ export function useBoardPlayerDetails(): (player: BoardPlayer) => string {
       position,
       t('players.levelNumber', { level }),
       state !== 'unmarked' && t(`attendance.states.${state}`),
-      hasDeclined && t('responses.groups.session.no'),
+      hasDeclined && t('responses.answers.session.no'),
     );
 }

@@ -77,7 +77,7 @@ export function WalkUpSheet({ sessionId, initialQuery, onClose }: WalkUpSheetPro
               key={player.id}
               title={player.name}
               subtitle={t(
-                `responses.groups.session.${findByPlayerId(session.responses, player.id)?.answer ?? 'pending'}`,
+                `responses.answers.session.${findByPlayerId(session.responses, player.id)?.answer ?? 'pending'}`,
               )}
               leading={<Avatar name={player.name} />}
               trailing={<Icon name="add-circle" size={28} color="primary" />}

@@ -8,6 +8,7 @@ import { Shirt } from '@/components/ui/shirt';
 import { Caption, Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import type { ConflictVersion } from '@/lib/teams/conflict-versions';
 
 export function ConflictVersionCard({
@@ -19,13 +20,17 @@ export function ConflictVersionCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
+  const isCompact = useIsCompact();
   return (
     <Card gap="xs" style={styles.card}>
       <Caption>{version.at === null ? author : `${author}, ${formatTime(version.at)}`}</Caption>
       {version.teams.map(({ name, playerCount }) => (
         <Row key={name} gap="xs" canWrap>
           <Shirt color={name} size={24} />
-          <Text variant={playerCount === undefined ? 'title' : 'number'} style={styles.name}>
+          <Text
+            variant={playerCount === undefined && !isCompact ? 'title' : 'number'}
+            style={styles.name}
+          >
             {t(`teams.bibs.${name}`)}
           </Text>
           {playerCount !== undefined && <Caption>{playerCount}</Caption>}

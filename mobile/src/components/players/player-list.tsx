@@ -16,6 +16,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SkewedTile } from '@/components/ui/skewed-tile';
 import { TextButton } from '@/components/ui/text-button';
 import { useRole, useRoster } from '@/hooks/use-division-data';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { findByPlayerId } from '@/lib/collections';
 import { sortByName } from '@/lib/names';
 import { isAdmin } from '@/lib/roles';
@@ -36,6 +37,7 @@ function PlayerRow({ player }: { player: Player }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const hasNotes = hasHealthNotes(findByPlayerId(useRoster().healthRecords, player.id));
+  const isCompact = useIsCompact();
   const level = player.level ?? DEFAULT_LEVEL;
   return (
     <ListRow
@@ -47,7 +49,7 @@ function PlayerRow({ player }: { player: Player }): ReactNode {
       )}
       title={player.name}
       subtitle={joinDetails(player.position, player.birthYear?.toString())}
-      leading={<Avatar name={player.name} />}
+      leading={!isCompact && <Avatar name={player.name} />}
       trailing={
         <>
           {hasNotes && <Icon name="medkit" color="danger" />}

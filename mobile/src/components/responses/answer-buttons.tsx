@@ -32,7 +32,7 @@ export function AnswerButtons({
   return (
     <Row role="radiogroup" aria-label={playerName} gap={isIconOnly ? 'sm' : 'md'}>
       {OPTIONS.map(({ value, icon, selectedTone }) => {
-        const label = t(`responses.groups.${subject}.${value}`);
+        const label = t(`responses.answers.${subject}.${value}`);
         const optionProps = {
           role: 'radio',
           'aria-checked': value === answer,

@@ -93,7 +93,7 @@ function ChildAnswer({ session, player }: { session: TrainingSession; player: Pl
         )}
         {response && !isAnswerable && (
           <Chip
-            label={t(`responses.groups.session.${response.answer}`)}
+            label={t(`responses.answers.session.${response.answer}`)}
             tone={response.answer === 'yes' ? 'success' : 'neutral'}
           />
         )}

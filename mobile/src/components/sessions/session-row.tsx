@@ -37,14 +37,14 @@ function SessionSummary({ session }: { session: TrainingSession }): ReactNode {
   }
   if (isStaff(role)) return <ResponseTiles variant="row" counts={counts} />;
   if (counts.pending > 0)
-    return <Chip label={t('responses.groups.session.pending')} tone="warning" />;
-  if (counts.yes === 0) return counts.no > 0 && <Chip label={t('responses.groups.session.no')} />;
+    return <Chip label={t('responses.answers.session.pending')} tone="warning" />;
+  if (counts.yes === 0) return counts.no > 0 && <Chip label={t('responses.answers.session.no')} />;
   return (
     <Chip
       label={
         counts.no > 0
           ? t('sessions.comingCount', { count: counts.yes })
-          : t('responses.groups.session.yes')
+          : t('responses.answers.session.yes')
       }
       tone="success"
     />

@@ -35,7 +35,7 @@ export const common = {
   you: 'You',
   someone: 'Someone',
   reason: 'Reason',
-  minutes: '{{count}} min',
+  minutes: '{{count}}\u00a0min',
   playerCount_one: '{{count}} player',
   playerCount_other: '{{count}} players',
   cannotUndo: 'This can’t be undone',

@@ -3,6 +3,10 @@ export const responses = {
     session: { yes: 'Coming', no: 'Not coming', pending: 'No answer' },
     tour: { yes: 'Traveling', no: 'Not traveling', pending: 'No answer' },
   },
+  answers: {
+    session: { yes: 'Coming', no: 'Not coming', pending: 'No answer' },
+    tour: { yes: 'Traveling', no: 'Not traveling', pending: 'No answer' },
+  },
   notAnswered: 'Not answered yet',
   answeredByYou: 'Answered by you, {{day}}',
   answeredBy: 'Answered by {{name}}, {{day}}',

@@ -42,7 +42,7 @@ export const common: typeof english = {
   you: 'Tú',
   someone: 'Alguien',
   reason: 'Motivo',
-  minutes: '{{count}} min',
+  minutes: '{{count}}\u00a0min',
   playerCount_one: '{{count}} jugador',
   playerCount_other: '{{count}} jugadores',
   cannotUndo: 'No se puede deshacer',

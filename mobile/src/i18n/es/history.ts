@@ -1,7 +1,7 @@
 import type { history as english } from '@/i18n/en/history';
 
 export const history: typeof english = {
-  title: 'Asistencia de la temporada',
+  title: 'Temporada',
   open: 'Asistencia',
   average: 'Esta temporada',
   overSessions_one: 'en {{count}} entrenamiento',

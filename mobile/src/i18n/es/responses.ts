@@ -2,6 +2,10 @@ import type { responses as english } from '@/i18n/en/responses';
 
 export const responses: typeof english = {
   groups: {
+    session: { yes: 'Van', no: 'No van', pending: 'Pendientes' },
+    tour: { yes: 'Viajan', no: 'No viajan', pending: 'Pendientes' },
+  },
+  answers: {
     session: { yes: 'Va', no: 'No va', pending: 'Sin respuesta' },
     tour: { yes: 'Viaja', no: 'No viaja', pending: 'Sin respuesta' },
   },

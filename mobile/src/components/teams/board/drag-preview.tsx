@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Chip } from '@/components/ui/chip';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -27,12 +27,13 @@ export function DragPreview({
 }: DragPreviewProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const { width } = useWindowDimensions();
   const positionStyle = useAnimatedStyle(() => {
     const point = pointer.get();
     return {
       opacity: point === null ? 0 : 1,
       transform: [
-        { translateX: (point?.x ?? 0) - columnWidth / 2 },
+        { translateX: clamp((point?.x ?? 0) - columnWidth / 2, 0, width - columnWidth) },
         { translateY: (point?.y ?? 0) - 1.6 * rowHeight },
       ],
     };

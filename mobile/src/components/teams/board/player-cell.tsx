@@ -25,7 +25,7 @@ export function PlayerCell({ player }: { player: BoardPlayer }): ReactNode {
         </Text>
         {player.hasDeclined && (
           <Text variant="chip" color="danger" numberOfLines={1}>
-            {t('responses.groups.session.no')}
+            {t('responses.answers.session.no')}
           </Text>
         )}
         {!player.hasDeclined && player.position !== null && (

@@ -11,6 +11,7 @@ import { RADIUS, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useMemberId } from '@/hooks/use-division-data';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useMemberName } from '@/hooks/use-member-name';
 import { useOpenFile } from '@/hooks/use-open-file';
 import { useRelativeDay } from '@/hooks/use-relative-day';
@@ -20,6 +21,7 @@ import { joinDetails } from '@/lib/text';
 import { ReceiptActions } from './receipt-actions';
 
 const TONE_BY_STATUS = { pending: TONES.neutral, approved: TONES.success, rejected: TONES.danger };
+const MAX_INLINE_AMOUNT_LENGTH = 8;
 
 interface ReceiptItemProps {
   tour: Tour;
@@ -39,6 +41,8 @@ export function ReceiptItem({ tour, receipt, playerName }: ReceiptItemProps): Re
   const { fileKey } = receipt;
   const { background, foreground } = TONE_BY_STATUS[receipt.status];
   const title = playerName ?? t(`tours.receipts.statuses.${receipt.status}`);
+  const isAmountAbove = useIsCompact() || amount.length > MAX_INLINE_AMOUNT_LENGTH;
+  const amountText = <Text variant="heading">{amount}</Text>;
 
   function describeOrigin(): string {
     const values = {
@@ -54,6 +58,7 @@ export function ReceiptItem({ tour, receipt, playerName }: ReceiptItemProps): Re
 
   return (
     <Column gap="sm" role="group" aria-label={joinDetails(title, amount)}>
+      {isAmountAbove && amountText}
       <ListRow
         title={title}
         subtitle={describeOrigin()}
@@ -66,7 +71,7 @@ export function ReceiptItem({ tour, receipt, playerName }: ReceiptItemProps): Re
             />
           </View>
         }
-        trailing={<Text variant="heading">{amount}</Text>}
+        trailing={!isAmountAbove && amountText}
         hasChevron={false}
         accessibilityHint={t('tours.receipts.openHint')}
         onPress={
