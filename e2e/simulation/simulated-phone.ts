@@ -1,6 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
-import { SyncRuntime } from '@/sync/sync-runtime';
+import { AppRuntime } from '@/sync/app-runtime';
 
 import { createTestDevice } from '../../mobile/tests/support/test-device';
 import { FaultyTransport } from './faulty-transport';
@@ -16,8 +16,8 @@ const clockSkewStorage = new AsyncLocalStorage();
 const getRealTimeMs = Date.now;
 Date.now = () => getRealTimeMs() + (clockSkewStorage.getStore() ?? 0);
 
-class HeadlessRuntime extends SyncRuntime {
-  createNotifier = () => ({ notifySessionCreated: async () => undefined });
+function createSilentNotifier() {
+  return { notifySessionCreated: async () => undefined };
 }
 
 /** The app's sync engine on sql.js, behind a FaultyTransport. */
@@ -65,7 +65,9 @@ export class SimulatedPhone {
     this.stopApp();
     // Both runtimes use one connection, and this query runs after the old one's last transaction.
     await this.runtime?.countUnsentChanges();
-    this.runtime = await this.runWithClock(() => HeadlessRuntime.launch(this.device.services));
+    this.runtime = await this.runWithClock(() =>
+      AppRuntime.launch(this.device.services, createSilentNotifier),
+    );
   }
 
   flushQueues() {

@@ -45,5 +45,7 @@ export const fileStore: FileStore = {
   cacheFile: ({ contentType, bytes }) =>
     Promise.resolve(URL.createObjectURL(new Blob([bytes.slice()], { type: contentType }))),
   openFile: (uri) => Promise.resolve(void window.open(uri)),
+  // A cached file is an object URL, which ends with the page.
+  deleteCachedFiles: () => Promise.resolve(),
   deleteAllFiles: () => deleteByPrefix(KEY_PREFIX),
 };

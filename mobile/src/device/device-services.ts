@@ -130,6 +130,8 @@ export interface FileStore {
   }) => Promise<string>;
   /** Opens a cached file in the system viewer. */
   openFile: (uri: string, contentType: string) => Promise<void>;
+  /** Deletes the picked and downloaded files, and keeps the stored ones. */
+  deleteCachedFiles: () => Promise<void>;
   /** Deletes every stored, picked and cached file. */
   deleteAllFiles: () => Promise<void>;
 }

@@ -20,6 +20,7 @@ export const fileStore: FileStore = {
   cacheFile: ({ fileName, contentType, bytes }) =>
     runAsPromise(() => writeCacheFile(appendExtension(fileName, contentType), bytes).uri),
   openFile,
+  deleteCachedFiles: () => runAsPromise(deleteCacheFiles),
   deleteAllFiles: () => runAsPromise(deleteAllFiles),
 };
 

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { DeviceServices } from '@/device/device-services';
 import { AppRuntime } from '@/sync/app-runtime';
+import { createLocalNotifier } from '@/sync/local-notifier';
 
 interface RuntimeLaunch {
   result: AppRuntime | 'pending' | 'failed';
@@ -13,7 +14,7 @@ export function useRuntimeLaunch(services: DeviceServices): RuntimeLaunch {
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    const launch = AppRuntime.launch(services).catch(() => null);
+    const launch = AppRuntime.launch(services, createLocalNotifier).catch(() => null);
     void launch.then((runtime) => setResult(runtime ?? 'failed'));
     return () => void launch.then((runtime) => runtime?.store.getState().memberSession?.stop());
   }, [services, attemptCount]);

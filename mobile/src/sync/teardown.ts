@@ -25,6 +25,7 @@ export async function deleteLocalData(
       if (scope !== 'credentials') await deleteCache(database);
       if (scope === 'everything') await deleteAllEntries(database);
     }),
+    scope === 'cache' && guardStorage('deleteCachedFiles', services.fileStore.deleteCachedFiles),
     scope === 'everything' && guardStorage('deleteAllFiles', services.fileStore.deleteAllFiles),
   ]);
 }

@@ -33,6 +33,7 @@ function createFileStore({ storedFiles, cachedFiles }, fetch) {
       cachedFiles.set(`cache/${fileName}`, bytes);
       return `cache/${fileName}`;
     },
+    deleteCachedFiles: async () => cachedFiles.clear(),
     deleteAllFiles: async () => [storedFiles, cachedFiles].forEach((files) => files.clear()),
   };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { InMemoryApi } from '@dev/stand-ins/in-memory-api';
 
 import { AppRuntime } from '@/sync/app-runtime';
+import { createLocalNotifier } from '@/sync/local-notifier';
 import { buildSetAttendance } from '@/sync/mutation-builders';
 
 import { buildDivisionData, NOW } from './division';
@@ -108,7 +109,7 @@ export class TestPhone {
   /** Also restarts a running app. */
   async launchApp() {
     this.runtime?.store.getState().memberSession?.stop();
-    this.runtime = await AppRuntime.launch(this.device.services);
+    this.runtime = await AppRuntime.launch(this.device.services, createLocalNotifier);
     await advanceTime();
   }
 

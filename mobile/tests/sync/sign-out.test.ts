@@ -72,6 +72,14 @@ describe('a 401 response with changes queued', () => {
     },
   );
 
+  it('deletes downloaded files after token_revoked', async () => {
+    phone.device.cachedFiles.set('cache/passport.pdf', 'document content');
+
+    await receiveUnauthorized('token_revoked');
+
+    expect(phone.device.cachedFiles.size).toBe(0);
+  });
+
   it('pauses the queues, also after a restart', async () => {
     await receiveUnauthorized('token_expired');
     phone.requests = [];

@@ -1,12 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { WelcomeScreen } from '@/components/auth/welcome-screen';
 import { FirstSyncGate } from '@/components/shell/first-sync-gate';
 import { MemberProviders } from '@/components/shell/member-providers';
 import { NotificationProvider } from '@/components/shell/notification-provider';
+import { RecoveryScreen } from '@/components/shell/recovery-screen';
 import { STACK_OPTIONS } from '@/components/shell/stack-options';
-import { WelcomeScreen } from '@/components/auth/welcome-screen';
 import { useRuntimeState } from '@/hooks/use-runtime';
+
+export const unstable_settings = { screenErrorBoundary: RecoveryScreen };
 
 export default function MemberLayout(): ReactNode {
   const memberSession = useRuntimeState((state) => state.memberSession);
