@@ -1,9 +1,12 @@
+import os
+from pathlib import Path
 from unittest.mock import DEFAULT, Mock
 
 import pytest
 import time_machine
 
 from ruckcall.files.jobs import delete_unreferenced_files
+from tests.support.api_client import PNG_CONTENT
 from tests.support.mutations import build_create_receipt
 from tests.support.times import build_relative_time
 
@@ -48,3 +51,31 @@ async def test_failed_deletion_blocks_no_other_file_and_is_retried(
         file_counts.append(len(list(upload_directory.iterdir())))
 
     assert file_counts == [1, 0]
+
+
+async def test_file_of_a_request_that_failed_after_the_write_is_deleted(
+    resources, family_client, upload_directory, monkeypatch
+):
+    # The second call syncs the directory, after the file has its final name.
+    monkeypatch.setattr(os, "fsync", Mock(side_effect=[None, OSError]))
+    await family_client.post("/files", files={"file": PNG_CONTENT})
+    [path] = upload_directory.iterdir()
+
+    await run_job(resources, elapsed_days=91)
+
+    assert not path.exists()
+
+
+async def test_partial_file_of_a_crashed_write_is_deleted(
+    resources, family_client, upload_directory, monkeypatch
+):
+    with monkeypatch.context() as patch:
+        patch.setattr(os, "fsync", Mock(side_effect=OSError))
+        # A crashed process runs no cleanup.
+        patch.setattr(Path, "unlink", Mock())
+        await family_client.post("/files", files={"file": PNG_CONTENT})
+    [path] = upload_directory.iterdir()
+
+    await run_job(resources, elapsed_days=91)
+
+    assert not path.exists()

@@ -8,7 +8,7 @@ from fastapi.responses import FileResponse
 from ruckcall.auth.dependencies import CurrentCaller
 from ruckcall.errors import NotFoundError
 from ruckcall.files.schemas import FileKey, UploadResponse
-from ruckcall.files.service import get_readable_file, store_upload
+from ruckcall.files.service import get_readable_file, register_upload, write_upload
 from ruckcall.resources import AppResources, DatabaseSession
 
 router = APIRouter(tags=["files"])
@@ -22,13 +22,12 @@ async def upload_file(
     resources: AppResources,
     upload_id: Annotated[UUID | None, Form(alias="uploadId")] = None,
 ) -> UploadResponse:
-    file_key = await store_upload(
-        db=db,
-        storage=resources.file_storage,
-        caller=caller,
-        upload=file,
-        upload_id=upload_id or uuid4(),
+    file_key = await register_upload(
+        db=db, caller=caller, upload=file, upload_id=upload_id or uuid4()
     )
+    # The row commits before the write, so that a crash leaves no file that the job cannot find.
+    await db.commit()
+    await write_upload(storage=resources.file_storage, file_key=file_key, upload=file)
     return UploadResponse(file_key=file_key)
 
 

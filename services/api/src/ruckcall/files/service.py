@@ -41,10 +41,10 @@ async def detect_content_type(upload: UploadFile) -> str:
     return content_type
 
 
-async def store_upload(
-    *, db: AsyncSession, storage: FileStorage, caller: Caller, upload: UploadFile, upload_id: UUID
+async def register_upload(
+    *, db: AsyncSession, caller: Caller, upload: UploadFile, upload_id: UUID
 ) -> str:
-    """Store `upload` and return its key. A repeated `upload_id` returns the first key."""
+    """Insert the row of `upload` and return its key, which a repeated `upload_id` reuses."""
     if (upload.size or 0) > MAX_FILE_BYTES:
         detail = f"file has {upload.size} bytes; the limit is {MAX_FILE_BYTES}"
         raise ContentTooLargeError(ErrorCode.CONTENT_TOO_LARGE, detail)
@@ -74,8 +74,13 @@ async def store_upload(
             StoredFileModel.expires_at.is_not(None),
             max_row_count=MAX_UNREFERENCED_FILES_PER_MEMBER,
         )
-        await to_thread(storage.write_file, key, upload.file)
     return key
+
+
+async def write_upload(*, storage: FileStorage, file_key: str, upload: UploadFile) -> None:
+    """Write the content of `upload`, unless an earlier attempt has stored `file_key`."""
+    if not await to_thread(storage.get_path(file_key).is_file):
+        await to_thread(storage.write_file, file_key, upload.file)
 
 
 async def get_readable_file(*, db: AsyncSession, caller: Caller, file_key: str) -> StoredFileModel:

@@ -21,7 +21,9 @@ class DirectoryFileStorage:
 
     def write_file(self, key: str, source: BinaryIO) -> None:
         """Write atomically and durably: `key` names the complete content or nothing."""
-        descriptor, temporary_name = tempfile.mkstemp(dir=self._directory, suffix=".partial")
+        descriptor, temporary_name = tempfile.mkstemp(
+            dir=self._directory, prefix=f"{key}.", suffix=".partial"
+        )
         temporary_path = Path(temporary_name)
         try:
             with os.fdopen(descriptor, "wb") as target:
@@ -37,7 +39,9 @@ class DirectoryFileStorage:
         return self._directory / key
 
     def delete_file(self, key: str) -> None:
-        self.get_path(key).unlink(missing_ok=True)
+        """Delete the file, and the partial files that a crash during its write left."""
+        for path in [self.get_path(key), *self._directory.glob(f"{key}.*.partial")]:
+            path.unlink(missing_ok=True)
 
     def _sync_directory(self) -> None:
         descriptor = os.open(self._directory, os.O_RDONLY)
