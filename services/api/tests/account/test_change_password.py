@@ -1,7 +1,6 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text
 
 from ruckcall.auth import service as auth_service
 from ruckcall.auth.passwords import verify_password
@@ -14,22 +13,12 @@ from tests.support.accounts import (
     receive_sign_in_token,
 )
 from tests.support.division_factory import PASSWORD
+from tests.support.locks import wait_until_blocked_or_done
 
 
 async def post_password(client, new_password="new password", current_password=PASSWORD):
     body = {"currentPassword": current_password, "newPassword": new_password}
     return await client.post("/auth/password", json=body)
-
-
-async def wait_until_blocked_or_done(database, task):
-    blocked_query = text(
-        "SELECT 1 FROM pg_stat_activity"
-        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-    )
-    while not task.done():
-        async with database.read_sessions() as db:
-            if await db.scalar(blocked_query):
-                return
 
 
 async def test_new_password_replaces_the_previous_one(app, coach_client):

@@ -1,6 +1,10 @@
+import asyncio
+
 import pytest
 from sqlalchemy import select
 
+from ruckcall.auth import service as auth_service
+from ruckcall.auth.passwords import verify_password
 from ruckcall.models import Model
 from tests.support.accounts import (
     build_signed_in_client,
@@ -12,6 +16,7 @@ from tests.support.accounts import (
     post_magic_token,
     receive_invitation_token,
 )
+from tests.support.locks import wait_until_blocked_or_done
 from tests.support.mutations import build_set_attendance
 
 
@@ -121,3 +126,19 @@ async def test_new_invitation_restores_neither_password_nor_tokens(
 
     assert (await get_account(new_client))["hasPassword"] is False
     assert (await coach_client.get("/sync")).status_code == 401
+
+
+async def test_deactivation_does_not_deadlock_with_a_concurrent_login(
+    app, resources, coach_client, monkeypatch
+):
+    async def verify_during_deactivation(password, password_hash):
+        deactivation_task = task_group.create_task(coach_client.post("/auth/deactivate"))
+        await wait_until_blocked_or_done(resources.database, deactivation_task)
+        return await verify_password(password, password_hash)
+
+    monkeypatch.setattr(auth_service, "verify_password", verify_during_deactivation)
+
+    async with asyncio.TaskGroup() as task_group:
+        client = build_signed_in_client(app, await post_login(app, coach_client.member.email))
+
+    assert get_error(await client.get("/account")) == (401, "member_deactivated")

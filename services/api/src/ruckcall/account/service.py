@@ -116,6 +116,8 @@ async def deactivate_account(
     *, db: AsyncSession, claims: BearerClaims, erase_personal_data: bool
 ) -> None:
     user = await get_user(db=db, claims=claims)
+    # A login locks the user before the member, so the reverse order would deadlock.
+    await db.execute(select(UserModel.id).filter_by(id=user.id).with_for_update(key_share=True))
     async for context, member in lock_memberships(db=db, user=user):
         await end_membership(context=context, member_id=member.id)
         if erase_personal_data:
