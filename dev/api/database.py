@@ -42,4 +42,10 @@ def drop_database(database_url: str) -> None:
     name = str(parse_database_url(database_url).database)
     with connect_to_server(database_url) as connection:
         identifier = connection.dialect.identifier_preparer.quote(name)
-        connection.execute(text(f"DROP DATABASE IF EXISTS {identifier} WITH (FORCE)"))
+        # For a role that is not a superuser, WITH (FORCE) fails while autovacuum is connected.
+        query = text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = :name AND usename = current_user"
+        )
+        connection.execute(query, {"name": name})
+        connection.execute(text(f"DROP DATABASE IF EXISTS {identifier}"))
