@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -41,12 +42,14 @@ def create_app(
     )
 
     @asynccontextmanager
-    async def run_background_tasks(_app: FastAPI) -> AsyncIterator[None]:
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Exempts imported modules from the full garbage collections that a large sync triggers.
+        gc.freeze()
         async with resources.broadcaster.run_listener(), run_scheduler(resources):
             yield
         await resources.database.engine.dispose()
 
-    app = FastAPI(lifespan=run_background_tasks, openapi_url=None)
+    app = FastAPI(lifespan=run_lifespan, openapi_url=None)
     app.state.resources = resources
     app.include_router(api_router)
     register_error_handlers(app)

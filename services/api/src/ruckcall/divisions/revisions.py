@@ -3,7 +3,6 @@
 from collections.abc import AsyncIterator, Collection
 from dataclasses import dataclass
 from datetime import datetime
-from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, func, select, update
@@ -12,12 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ruckcall.clock import get_current_time
 from ruckcall.divisions.models import DivisionModel
 from ruckcall.events.schemas import REVISION_CHANNEL, RevisionNotification
-from ruckcall.models import DivisionScopedModel
-from ruckcall.queries import get_in_division
+from ruckcall.queries import ScopedModelT, get_in_division
 from ruckcall.tours.models import TourModel
 from ruckcall.training_sessions.models import TrainingSessionModel
-
-ScopedModelT = TypeVar("ScopedModelT", bound=DivisionScopedModel)
 
 MAX_DIVISIONS_PER_JOB_RUN = 100
 NOTIFY_QUERY = select(func.pg_notify(REVISION_CHANNEL, bindparam("payload")))

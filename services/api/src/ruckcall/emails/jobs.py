@@ -2,7 +2,7 @@ import asyncio
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import Executable, delete, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ruckcall.clock import get_current_time
@@ -13,7 +13,7 @@ from ruckcall.resources import Resources
 
 logger = structlog.get_logger()
 
-# Longer than any SMTP exchange. If a worker dies, another retries when the lease expires.
+# Longer than any SMTP exchange. If a worker crashes, another retries when the lease expires.
 DELIVERY_LEASE = timedelta(minutes=10)
 BASE_RETRY_DELAY_SECONDS = 5
 MAX_RETRY_DELAY_SECONDS = 15 * 60
@@ -37,9 +37,15 @@ async def deliver_next_email(resources: Resources) -> bool:
         queued_email = await lease_next_email(db=db)
     if queued_email is None:
         return False
-    outcome = await attempt_delivery(resources=resources, queued_email=queued_email)
-    async with resources.database.write_sessions.begin() as db:
-        await db.execute(outcome)
+    try:
+        await send_queued_email(resources=resources, queued_email=queued_email)
+    except Exception as error:
+        logger.exception("email_delivery_failed", email_id=str(queued_email.id))
+        async with resources.database.write_sessions.begin() as db:
+            await record_failure(db=db, queued_email=queued_email, error=error)
+    else:
+        async with resources.database.write_sessions.begin() as db:
+            await db.execute(delete(QueuedEmailModel).filter_by(id=queued_email.id))
     return True
 
 
@@ -59,29 +65,29 @@ async def lease_next_email(*, db: AsyncSession) -> QueuedEmailModel | None:
     return queued_email
 
 
-async def attempt_delivery(*, resources: Resources, queued_email: QueuedEmailModel) -> Executable:
-    """Send the email with no transaction open. Return the statement that records the outcome."""
-    try:
-        async with resources.database.write_sessions.begin() as db:
-            # The lock orders this against a resend, which deletes the row and its tokens.
-            is_queued = await db.get(QueuedEmailModel, queued_email.id, with_for_update=True)
-            email = is_queued and await compose_email(
-                db=db, settings=resources.settings, queued_email=queued_email
-            )
-        if email:
-            await asyncio.to_thread(resources.mailer.send_email, email)
-    except Exception as error:
-        logger.exception("email_delivery_failed", email_id=str(queued_email.id))
-        is_permanent = isinstance(error, RecipientRefusedError)
+async def send_queued_email(*, resources: Resources, queued_email: QueuedEmailModel) -> None:
+    """Send the email with no transaction open, unless it no longer applies."""
+    async with resources.database.write_sessions.begin() as db:
+        # The lock orders this against a resend, which deletes the row and its tokens.
+        if await db.get(QueuedEmailModel, queued_email.id, with_for_update=True) is None:
+            return
+        email = await compose_email(db=db, settings=resources.settings, queued_email=queued_email)
+    if email is not None:
+        await asyncio.to_thread(resources.mailer.send_email, email)
+
+
+async def record_failure(
+    *, db: AsyncSession, queued_email: QueuedEmailModel, error: Exception
+) -> None:
+    statement = update(QueuedEmailModel).filter_by(id=queued_email.id).values(has_failed=True)
+    if not isinstance(error, RecipientRefusedError):
+        retry_at = get_current_time() + get_retry_delay(queued_email.attempt_count)
+        await db.execute(statement.values(next_attempt_at=retry_at))
+    elif queued_email.kind == EmailKind.INVITATION:
         # A refused invitation keeps its row, from which the member's state is `undelivered`.
-        if not is_permanent or queued_email.kind == EmailKind.INVITATION:
-            retry_at = get_current_time() + get_retry_delay(queued_email.attempt_count)
-            return (
-                update(QueuedEmailModel)
-                .where(QueuedEmailModel.id == queued_email.id)
-                .values(has_failed=True, next_attempt_at=None if is_permanent else retry_at)
-            )
-    return delete(QueuedEmailModel).where(QueuedEmailModel.id == queued_email.id)
+        await db.execute(statement.values(next_attempt_at=None))
+    else:
+        await db.execute(delete(QueuedEmailModel).filter_by(id=queued_email.id))
 
 
 def get_retry_delay(attempt_count: int) -> timedelta:

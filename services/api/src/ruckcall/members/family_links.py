@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import BindParameter, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ruckcall.auth.caller import Caller
@@ -11,7 +11,7 @@ from ruckcall.players.models import PlayerModel
 from ruckcall.queries import build_bulk_insert, require_in_division
 
 
-def select_linked_player_ids(member_id: UUID) -> Select[UUID]:
+def select_linked_player_ids(member_id: UUID | BindParameter[UUID]) -> Select[UUID]:
     return select(FamilyLinkModel.player_id).where(FamilyLinkModel.member_id == member_id)
 
 

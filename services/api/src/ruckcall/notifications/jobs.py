@@ -11,7 +11,7 @@ from ruckcall.training_sessions.models import TrainingSessionModel as SessionMod
 
 MAX_REMINDER_LEAD_TIME = timedelta(hours=24)
 MIN_REMINDER_LEAD_TIME = timedelta(minutes=30)
-# Families get this long to answer one email about a session before the automatic reminder.
+# The minimum interval between any email about a session and its automatic reminder.
 RESPONSE_GRACE_PERIOD = timedelta(hours=3)
 
 

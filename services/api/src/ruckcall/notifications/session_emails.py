@@ -28,7 +28,7 @@ async def list_relevant_sessions(
     now = get_current_time()
     is_cancellation = queued_email.kind == EmailKind.SESSION_CANCELLED
     status = SessionStatus.CANCELLED if is_cancellation else SessionStatus.PLANNED
-    # Families also need to hear of a session that is called off after its start.
+    # A cancellation is also emailed after the session's start.
     earliest_start = now - MAX_SESSION_DURATION if is_cancellation else now
     sessions = await db.scalars(
         select(TrainingSessionModel)

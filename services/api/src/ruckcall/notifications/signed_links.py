@@ -39,8 +39,8 @@ async def resolve_signed_link(
             token, settings.jwt_secret.get_secret_value(), [JWT_ALGORITHM], audience=audience
         )
     except jwt.InvalidTokenError as error:
-        raise NotFoundError("link for", audience) from error
+        raise NotFoundError("link with audience", audience) from error
     member = await db.get(MemberModel, UUID(payload["sub"]))
     if member is None or member.status == MemberStatus.DEACTIVATED:
-        raise NotFoundError("link for", audience)
+        raise NotFoundError("link with audience", audience)
     return SignedLink(member, UUID(payload["ses"]))

@@ -44,7 +44,7 @@ def replace_invalid_with_none(value: Any, validate: ValidatorFunctionWrapHandler
 class OutboxItem(Schema):
     id: UUID
     created_at: Timestamp
-    # None stands for an invalid payload, which is rejected without failing the batch.
+    # None represents an invalid payload, which is rejected without failing the batch.
     payload: Annotated[Mutation | SkipJsonSchema[None], WrapValidator(replace_invalid_with_none)]
 
 

@@ -38,7 +38,7 @@ async def apply_items(
         code, item_events = await apply_item(context=context, caller=caller, item=item)
         session_events += item_events
         result_by_id[item.id] = OutboxResultModel(
-            member_id=caller.member_id, id=item.id, status=get_status(code), code=code
+            member_id=caller.member_id, id=item.id, status=get_outbox_status(code), code=code
         )
     context.db.add_all(result_by_id.values())
     return [OutboxResult.model_validate(result_by_id[item.id]) for item in items], session_events
@@ -78,7 +78,7 @@ async def apply_item(
     return None, mutation_context.session_events
 
 
-def get_status(code: ErrorCode | None) -> OutboxStatus:
+def get_outbox_status(code: ErrorCode | None) -> OutboxStatus:
     if code is None:
         return OutboxStatus.APPLIED
     return OutboxStatus.CONFLICT if code == ErrorCode.TEAMS_CHANGED else OutboxStatus.REJECTED

@@ -7,8 +7,8 @@ from openpyxl.utils.datetime import from_excel
 from pydantic import TypeAdapter
 
 from ruckcall.clock import get_current_time
+from ruckcall.localization.accents import remove_accents
 from ruckcall.players.schemas import BirthYear
-from ruckcall.roster_import.normalization import remove_accents
 
 MAX_DATE_LENGTH = 60
 BIRTH_YEAR_ADAPTER: TypeAdapter[int] = TypeAdapter(BirthYear)

@@ -2,7 +2,7 @@
 
 import re
 
-from ruckcall.roster_import.normalization import remove_accents
+from ruckcall.localization.accents import remove_accents
 from ruckcall.roster_import.schemas import EMAIL_FIELDS, PHONE_FIELDS, ImportField
 
 QUALIFIER_PATTERN = re.compile(r"\d|mother|father|mum|mom|dad|madre|padre|mama|papa")

@@ -1,6 +1,8 @@
 import re
 import unicodedata
 
+from ruckcall.localization.accents import remove_accents
+
 # Non-whitespace controls, soft hyphens, zero-width spaces, direction marks and lone surrogates.
 INVISIBLE_PATTERN = re.compile(
     r"[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ud800-\udfff\ufeff]"
@@ -13,11 +15,6 @@ def clean_cell(text: str) -> str:
     visible_text = INVISIBLE_PATTERN.sub("", unicodedata.normalize("NFC", text))
     lines = (" ".join(line.split()) for line in visible_text.splitlines())
     return "\n".join(line for line in lines if line)
-
-
-def remove_accents(text: str) -> str:
-    characters = unicodedata.normalize("NFKD", text)
-    return "".join(character for character in characters if not unicodedata.combining(character))
 
 
 def split_words(text: str) -> list[str]:

@@ -34,10 +34,10 @@ class StoredRoster:
     links: set[tuple[str, UUID]]
 
     def find_players(self, name_key: str, birth_year: FieldValue | None) -> list[PlayerModel]:
-        """Return the exact matches, or else the namesakes for which either year is unknown."""
-        namesakes = self.players_by_name_key.get(name_key, [])
-        return [player for player in namesakes if player.birth_year == birth_year] or [
-            player for player in namesakes if None in (player.birth_year, birth_year)
+        """Return the exact matches, or else the name matches for which either year is unknown."""
+        name_matches = self.players_by_name_key.get(name_key, [])
+        return [player for player in name_matches if player.birth_year == birth_year] or [
+            player for player in name_matches if None in (player.birth_year, birth_year)
         ]
 
     def get_values(self, player: PlayerModel) -> FieldValues:

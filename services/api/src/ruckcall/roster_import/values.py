@@ -39,7 +39,7 @@ TEXT_ADAPTER_BY_FIELD: dict[ImportField, TypeAdapter[str]] = {
 
 
 def is_placeholder(text: str) -> bool:
-    """Return whether `text` stands for an empty cell, as "-" and "N/A" do."""
+    """Return whether `text` represents an empty cell, as "-" and "N/A" do."""
     return PLACEHOLDER_PATTERN.fullmatch(build_match_key(text)) is not None
 
 

@@ -8,6 +8,7 @@ from ruckcall.divisions.models import DivisionModel
 from ruckcall.divisions.schemas import Division
 from ruckcall.medical_contacts.models import MedicalContactModel
 from ruckcall.medical_contacts.schemas import MedicalContact
+from ruckcall.members.family_links import select_linked_player_ids
 from ruckcall.members.models import FamilyLinkModel, MemberModel
 from ruckcall.members.roles import STAFF_ROLES
 from ruckcall.members.schemas import FamilyLink, Member
@@ -60,7 +61,7 @@ STAFF_QUERY = DIVISION.add_columns(
 )
 
 # A family reads its children, the staff and those children's relatives, and no health record.
-CHILD_IDS = select(FamilyLinkModel.player_id).where(FamilyLinkModel.member_id == MEMBER_ID)
+CHILD_IDS = select_linked_player_ids(MEMBER_ID)
 RELATIVE_IDS = select(FamilyLinkModel.member_id).where(FamilyLinkModel.player_id.in_(CHILD_IDS))
 FAMILY_MEMBERS = MEMBERS.where(
     MemberModel.role.in_(STAFF_ROLES)

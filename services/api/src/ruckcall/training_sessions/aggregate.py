@@ -1,6 +1,5 @@
 """Reads training session aggregates, filtered by the caller's role."""
 
-import unicodedata
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -11,7 +10,8 @@ from ruckcall.attendance.models import AttendanceModel
 from ruckcall.attendance.schemas import Attendance
 from ruckcall.auth.caller import Caller
 from ruckcall.clock import get_current_time
-from ruckcall.members.models import FamilyLinkModel
+from ruckcall.localization.accents import remove_accents
+from ruckcall.members.family_links import select_linked_player_ids
 from ruckcall.players.models import PlayerModel
 from ruckcall.queries import get_in_division, select_json_array, select_schema_columns
 from ruckcall.responses.models import ResponseModel
@@ -72,9 +72,7 @@ STAFF_QUERY = SESSIONS.add_columns(
 )
 
 # A family reads the rows of its children, and only the names on published teams.
-CHILD_IDS = select(FamilyLinkModel.player_id).where(
-    FamilyLinkModel.member_id == bindparam("member_id")
-)
+CHILD_IDS = select_linked_player_ids(bindparam("member_id"))
 FAMILY_RESPONSES = RESPONSES.where(ResponseModel.player_id.in_(CHILD_IDS))
 FAMILY_TEAMS = TEAMS.where(TrainingSessionModel.teams_published).add_columns(
     select_json_array(NAMED_TEAM_PLAYERS).label("players")
@@ -114,8 +112,7 @@ def build_family_session(row: object) -> TrainingSession:
 
 def build_sort_key(name: str) -> str:
     """Return `name` without case and accents, so that Álvaro sorts before Ben."""
-    characters = unicodedata.normalize("NFD", name.casefold())
-    return "".join(character for character in characters if not unicodedata.combining(character))
+    return remove_accents(name).casefold()
 
 
 async def list_past_sessions(
