@@ -45,7 +45,7 @@ class UvicornProcess:
         """Return stdout and stderr once the process has exited."""
         return self.process.communicate(timeout=TIMEOUT_SECONDS)
 
-    def stop(self):
+    def stop_process(self):
         self.client.close()
         self.process.terminate()
         return self.wait_for_output()
@@ -82,7 +82,7 @@ def start_uvicorn(resources, smtp_server, upload_directory):
         yield start_server
         for server in servers:
             if server.process.poll() is None:
-                server.stop()
+                server.stop_process()
 
 
 @pytest.fixture
@@ -124,7 +124,7 @@ def test_two_workers_send_each_queued_email_once(start_uvicorn, smtp_server, inv
     server = start_uvicorn(worker_count=2)
 
     smtp_server.wait_for_messages(len(invited_addresses))
-    server.stop()
+    server.stop_process()
 
     assert sorted(message["To"] for message in smtp_server.messages) == invited_addresses
 
@@ -142,7 +142,7 @@ def test_logs_of_two_workers_are_json_without_private_data(start_uvicorn, smtp_s
     client.post("/auth/password", json={"newPassword": "correct horse"})
     outbox_response = client.post("/outbox", json={"items": build_health_items("Peanuts")})
     client.get("/healthz")
-    stdout, stderr = server.stop()
+    stdout, stderr = server.stop_process()
 
     records = [json.loads(line) for line in stdout.splitlines()]
     assert {record["route"]: record["status_code"] for record in records if "route" in record} == {

@@ -3,6 +3,7 @@ import pytest
 from tests.contract.examples import MEMBERS, list_entity_parameters
 from tests.contract.references import ReferenceResolver, replace_node
 from tests.contract.route_examples import EXAMPLE_BY_ROUTE, TEMPLATE_BY_PUBLIC_ROUTE, send_request
+from tests.support.accounts import get_error
 
 
 def test_every_route_is_listed_as_authenticated_or_public(openapi_document):
@@ -48,7 +49,7 @@ async def test_route_returns_404_for_another_divisions_id(
 
     response = await send_request(admin_client, route, **request)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_answer_link_returns_404_for_another_divisions_player(

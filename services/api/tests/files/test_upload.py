@@ -7,6 +7,7 @@ from uuid import uuid4
 import pytest
 
 from ruckcall.files import service
+from tests.support.accounts import get_error
 from tests.support.api_client import PNG_CONTENT
 
 TEN_MEGABYTES = 10 * 1024 * 1024
@@ -35,7 +36,7 @@ async def test_content_decides_the_type(family_client, content, expected_type):
 async def test_other_content_named_as_png_returns_415(family_client, upload_directory, content):
     response = await family_client.post("/files", files={"file": ("a.png", content, "image/png")})
 
-    assert (response.status_code, response.json()["code"]) == (415, "unsupported_file_type")
+    assert get_error(response) == (415, "unsupported_file_type")
     assert list(upload_directory.iterdir()) == []
 
 

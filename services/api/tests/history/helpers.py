@@ -5,7 +5,7 @@ from ruckcall.attendance.models import AttendanceModel
 
 
 def build_start_time(weeks_ago):
-    """Return 10:00 UTC, `weeks_ago` weeks before today."""
+    """Return 10:00 UTC, `weeks_ago` weeks before the date that `set_current_time` fixes."""
     today = datetime.now(UTC).replace(hour=10, minute=0, second=0, microsecond=0)
     return today - timedelta(weeks=weeks_ago)
 

@@ -85,7 +85,7 @@ async def test_limit_applies_per_ipv4_address_and_ipv6_network(
     assert response.status_code == expected_status
 
 
-async def test_whole_squad_signs_in_at_once_from_one_address(app, division):
+async def test_60_members_sign_in_concurrently_from_one_address(app, division):
     members = [await division.create_member("family") for _ in range(60)]
 
     responses = await asyncio.gather(*(post_login(app, member.email) for member in members))

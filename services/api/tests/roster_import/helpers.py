@@ -60,9 +60,5 @@ async def import_roster(client, source, **options):
     return response.raise_for_status().json()
 
 
-async def get_roster(client):
-    return (await client.get_changes())["roster"]
-
-
 def pick_values(items, *keys):
     return [tuple(item[key] for key in keys) for item in items]

@@ -36,7 +36,7 @@ def list_fields(roster):
         ("Player 12", None),
     ],
 )
-def test_recognize_header(header, expected_field):
+def test_header_maps_to_its_field(header, expected_field):
     assert recognize_header(header) == expected_field
 
 

@@ -1,11 +1,7 @@
-from tests.roster_import.helpers import get_roster, import_roster, pick_values, preview_roster
+from tests.roster_import.helpers import import_roster, pick_values, preview_roster
+from tests.support.accounts import get_member
 
 ANA_ROSTER = "Name,Email,Phone\nAna Paz,paz@example.com,07700 900101"
-
-
-async def get_member(client, email):
-    members = (await client.get("/members")).json()
-    return next(member for member in members if member["email"] == email)
 
 
 async def test_twins_sharing_an_email_give_two_players_one_member_and_one_invitation(
@@ -80,7 +76,7 @@ async def test_unconfirmed_link_creates_no_link_and_no_member(admin_client, divi
 
     await import_roster(admin_client, ANA_ROSTER)
 
-    roster = await get_roster(admin_client)
+    roster = await admin_client.get_roster()
     assert roster["familyLinks"] == []
     assert [member["role"] for member in roster["members"]] == ["admin"]
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.roster_import.helpers import get_roster, import_roster, pick_values, preview_roster
+from tests.roster_import.helpers import import_roster, pick_values, preview_roster
 
 
 @pytest.mark.parametrize(
@@ -60,7 +60,7 @@ async def test_import_updates_only_the_filled_player_fields(admin_client, divisi
 
     await import_roster(admin_client, "Name,Born,Level\nana paz,,5")
 
-    players = (await get_roster(admin_client))["players"]
+    players = (await admin_client.get_roster())["players"]
     assert pick_values(players, "name", "birthYear", "level", "active") == [
         ("Ana Páz", 2015, 5, False)
     ]
@@ -72,7 +72,7 @@ async def test_empty_cell_does_not_erase_an_allergy(admin_client, cell):
 
     await import_roster(admin_client, f"Name,Allergies,Medications\nAna Paz,{cell},Inhaler")
 
-    records = (await get_roster(admin_client))["healthRecords"]
+    records = (await admin_client.get_roster())["healthRecords"]
     assert pick_values(records, "allergies", "medications") == [("Peanuts", "Inhaler")]
 
 
@@ -96,7 +96,7 @@ async def test_unknown_position_is_appended_to_the_list(admin_client):
 
     await import_roster(admin_client, "Name,Position\nAna Paz,prop")
 
-    assert (await get_roster(admin_client))["division"]["positions"] == ["Wing", "Prop"]
+    assert (await admin_client.get_roster())["division"]["positions"] == ["Wing", "Prop"]
 
 
 async def test_position_over_the_list_limit_is_a_row_problem(admin_client):

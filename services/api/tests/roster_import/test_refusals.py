@@ -10,6 +10,7 @@ from tests.roster_import.helpers import (
     preview_roster,
     serialize_workbook,
 )
+from tests.support.accounts import get_error
 
 PATHS = ["/players/import/preview", "/players/import"]
 
@@ -59,7 +60,7 @@ async def test_unreadable_file_is_refused_with_its_own_code(admin_client, name):
 
     response = await post_roster(admin_client, "/players/import/preview", content)
 
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert get_error(response) == (expected_status, expected_code)
 
 
 async def test_file_at_both_limits_is_accepted(admin_client):
@@ -77,7 +78,7 @@ async def test_file_at_both_limits_is_accepted(admin_client):
 async def test_invalid_form_field_returns_422(admin_client, data):
     response = await admin_client.post("/players/import", files={"file": b"Ana"}, data=data)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 @pytest.mark.parametrize("path", PATHS)

@@ -1,7 +1,6 @@
 from ruckcall.members import invitations
 from tests.roster_import.helpers import (
     build_csv,
-    get_roster,
     import_roster,
     pick_values,
     post_roster,
@@ -46,7 +45,7 @@ async def test_60_and_600_rows_take_the_same_number_of_queries(resources, divisi
 
 
 async def test_preview_writes_nothing(admin_client):
-    revision = (await admin_client.get_changes())["revision"]
+    revision = await admin_client.get_revision()
 
     await preview_roster(admin_client, read_fixture("clean.csv"))
 
@@ -76,7 +75,7 @@ async def test_import_applies_the_corrected_mapping(admin_client):
 
     await import_roster(admin_client, "Name,Grade\nAna Paz,5", mapping=mapping)
 
-    assert (await get_roster(admin_client))["players"][0]["level"] == 5
+    assert (await admin_client.get_roster())["players"][0]["level"] == 5
 
 
 async def test_import_counts_a_row_with_a_problem_as_skipped(admin_client):
@@ -86,7 +85,7 @@ async def test_import_counts_a_row_with_a_problem_as_skipped(admin_client):
 
 
 async def test_incremental_sync_includes_an_imported_change(admin_client, coach_client, player):
-    revision = (await coach_client.get_changes())["revision"]
+    revision = await coach_client.get_revision()
 
     await import_roster(admin_client, f"Name,Level\n{player.name},5")
 
@@ -96,9 +95,9 @@ async def test_incremental_sync_includes_an_imported_change(admin_client, coach_
 
 async def test_failed_import_writes_nothing(admin_client, monkeypatch):
     monkeypatch.setattr(invitations, "MAX_MEMBER_COUNT", 2)
-    expected_roster = await get_roster(admin_client)
+    expected_roster = await admin_client.get_roster()
 
     response = await post_roster(admin_client, "/players/import", read_fixture("clean.csv"))
 
     assert response.json()["code"] == "limit_reached"
-    assert await get_roster(admin_client) == expected_roster
+    assert await admin_client.get_roster() == expected_roster

@@ -1,7 +1,6 @@
 import pytest
 
 from tests.roster_import.helpers import (
-    get_roster,
     import_roster,
     pick_values,
     preview_roster,
@@ -15,7 +14,7 @@ COMPLETE_FILE_NAMES = ["clean.csv", "spanish-spreadsheet.csv"]
 async def test_import_stores_the_players(admin_client, file_name):
     await import_roster(admin_client, read_fixture(file_name))
 
-    players = (await get_roster(admin_client))["players"]
+    players = (await admin_client.get_roster())["players"]
     assert sorted(pick_values(players, "name", "birthYear", "level", "position")) == [
         ("Amara Okoye", 2015, 5, None),
         ("Inés Núñez", 2015, 3, "Wing"),
@@ -28,7 +27,7 @@ async def test_import_stores_the_players(admin_client, file_name):
 async def test_import_stores_the_health_records(admin_client, file_name):
     await import_roster(admin_client, read_fixture(file_name))
 
-    records = (await get_roster(admin_client))["healthRecords"]
+    records = (await admin_client.get_roster())["healthRecords"]
     keys = ("coverageNumber", "coverage", "bloodType", "allergies", "medications")
     assert sorted(pick_values(records, *keys)) == [
         ("", "", "AB-", "", "Inhaler"),
@@ -48,7 +47,7 @@ async def test_import_stores_the_health_records(admin_client, file_name):
 async def test_import_stores_the_family_members(admin_client, file_name, additional_contacts):
     await import_roster(admin_client, read_fixture(file_name))
 
-    members = (await get_roster(admin_client))["members"]
+    members = (await admin_client.get_roster())["members"]
     families = [member for member in members if member["role"] == "family"]
     assert set(pick_values(families, "email", "phone")) == {
         ("nunez@example.com", "07700 900101"),
@@ -60,12 +59,12 @@ async def test_import_stores_the_family_members(admin_client, file_name, additio
 @pytest.mark.parametrize("file_name", [*COMPLETE_FILE_NAMES, "team-app-export.csv"])
 async def test_second_import_changes_nothing(admin_client, file_name):
     await import_roster(admin_client, read_fixture("clean.csv"))
-    expected_roster = await get_roster(admin_client)
+    expected_roster = await admin_client.get_roster()
 
     result = await import_roster(admin_client, read_fixture(file_name))
 
     assert result["unchangedPlayerCount"] == 4
-    assert await get_roster(admin_client) == expected_roster
+    assert await admin_client.get_roster() == expected_roster
 
 
 async def test_team_app_export_gives_the_default_level(admin_client):
@@ -90,4 +89,4 @@ async def test_team_app_export_reports_the_non_player_row(admin_client):
 async def test_team_app_export_stores_no_health_record(admin_client):
     await import_roster(admin_client, read_fixture("team-app-export.csv"))
 
-    assert (await get_roster(admin_client))["healthRecords"] == []
+    assert (await admin_client.get_roster())["healthRecords"] == []

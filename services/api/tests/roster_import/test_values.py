@@ -26,7 +26,7 @@ from ruckcall.roster_import.values import parse_blood_type, parse_emails, parse_
         "42087",
     ],
 )
-def test_parse_birth_year(text):
+def test_parse_birth_year_accepts_years_dates_and_serials(text):
     assert parse_birth_year(text) == 2015
 
 
@@ -42,12 +42,12 @@ def test_parse_birth_year(text):
         ("李明", "李明"),
     ],
 )
-def test_parse_name(text, expected_name):
+def test_parse_name_normalizes_order_and_case(text, expected_name):
     assert parse_name(text) == expected_name
 
 
 @pytest.mark.parametrize("text", ["4", "4.0", "4,00", "4/5", "Nivel 4"])
-def test_parse_level(text):
+def test_parse_level_accepts_common_formats(text):
     assert parse_level(text) == 4
 
 
@@ -63,7 +63,7 @@ def test_parse_level(text):
         ("ab neg.", "AB-"),
     ],
 )
-def test_parse_blood_type(text, expected_blood_type):
+def test_parse_blood_type_accepts_common_spellings(text, expected_blood_type):
     assert parse_blood_type(text) == expected_blood_type
 
 
@@ -77,5 +77,5 @@ def test_parse_blood_type(text, expected_blood_type):
         "Ana Paz <a@example.com> mailto:b@example.com",
     ],
 )
-def test_parse_emails(text):
+def test_parse_emails_splits_a_cell_into_addresses(text):
     assert parse_emails(text) == ["a@example.com", "b@example.com"]
