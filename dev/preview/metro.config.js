@@ -1,6 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const phoneConfig = require('../../mobile/metro.config');
+
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 config.resolver.assetExts.push('wasm');
 
 module.exports = config;

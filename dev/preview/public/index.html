@@ -22,6 +22,11 @@
         display: flex;
         height: 100%;
       }
+      /* A covered screen keeps its layout, as on a phone. At zero size, a list mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input,
       textarea,
       select {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -51,20 +51,22 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
   }));
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={[styles.image, zoomStyle]}>
-          <Image
-            accessible
-            aria-label={label}
-            source={{ uri }}
-            resizeMode="contain"
-            resizeMethod="scale"
-            style={styles.image}
-          />
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.viewport}>
+          <Animated.View style={[styles.image, zoomStyle]}>
+            <Image
+              accessible
+              aria-label={label}
+              source={{ uri }}
+              resizeMode="contain"
+              resizeMethod="scale"
+              style={styles.image}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 

@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastProvider } from '@/components/ui/toast';
@@ -34,22 +33,20 @@ export function AppProviders({
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
-          <DeviceServicesContext value={services}>
-            {result === 'failed' ? (
-              <LaunchFailure onRetry={retryLaunch} />
-            ) : (
-              <RuntimeContext value={result}>
-                <PreferencesProvider>
-                  <ToastProvider>{children}</ToastProvider>
-                </PreferencesProvider>
-              </RuntimeContext>
-            )}
-          </DeviceServicesContext>
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <I18nextProvider i18n={i18n}>
+        <DeviceServicesContext value={services}>
+          {result === 'failed' ? (
+            <LaunchFailure onRetry={retryLaunch} />
+          ) : (
+            <RuntimeContext value={result}>
+              <PreferencesProvider>
+                <ToastProvider>{children}</ToastProvider>
+              </PreferencesProvider>
+            </RuntimeContext>
+          )}
+        </DeviceServicesContext>
+      </I18nextProvider>
+    </SafeAreaProvider>
   );
 }

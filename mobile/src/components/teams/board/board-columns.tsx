@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -17,6 +17,8 @@ import { DraggablePlayer } from './draggable-player';
 import { TeamHeader } from './team-header';
 
 const MIN_COLUMN_WIDTH = 168;
+// About a screenful. The other rows follow in a background render.
+const FIRST_RENDER_ROW_COUNT = 30;
 
 interface BoardColumnsProps {
   teams: readonly BoardTeam[];
@@ -51,6 +53,10 @@ export function BoardColumns({
   const { t } = useTranslation();
   const colors = useColors();
   const metrics = useBoardMetrics(teams.length);
+  const visibleRowCount = useDeferredValue(
+    Infinity,
+    Math.ceil(FIRST_RENDER_ROW_COUNT / teams.length),
+  );
   const viewportRef = useRef<View>(null);
   const rowsRef = useRef<View>(null);
   const horizontalScrollRef = useRef<ScrollView>(null);
@@ -108,7 +114,7 @@ export function BoardColumns({
                   },
                 ]}
               >
-                {team.players.map((player) => (
+                {team.players.slice(0, visibleRowCount).map((player) => (
                   <DraggablePlayer
                     key={player.id}
                     player={player}

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { TrainingSession } from '@/api/schema';
 import { DutyChips } from '@/components/teams/duty-chips';
@@ -40,7 +41,7 @@ export function TeamBoard({ session, editor, onOpenBuilder }: TeamBoardProps): R
   const selectedTeam = findById(teams, selectedTeamId);
 
   return (
-    <>
+    <GestureHandlerRootView>
       <BoardColumns
         teams={teams}
         isEditable={isEditable}
@@ -94,6 +95,6 @@ export function TeamBoard({ session, editor, onOpenBuilder }: TeamBoardProps): R
           onClose={() => setSelectedTeamId(null)}
         />
       )}
-    </>
+    </GestureHandlerRootView>
   );
 }
