@@ -88,3 +88,12 @@ async def test_change_ends_a_concurrent_login_with_the_previous_password(
         client = build_signed_in_client(app, await post_login(app, coach_client.member.email))
 
     assert get_error(await client.get("/account")) == (401, "token_revoked")
+
+
+async def test_eleventh_password_change_is_rate_limited(coach_client):
+    for _ in range(10):
+        await post_password(coach_client, current_password="wrong password")
+
+    response = await post_password(coach_client)
+
+    assert get_error(response) == (429, "rate_limited")

@@ -92,6 +92,14 @@ async def test_inviting_a_coach_as_a_parent_keeps_their_role(admin_client, coach
     assert (member["role"], member["playerIds"]) == ("coach", [str(player.id)])
 
 
+async def test_inviting_pending_staff_as_a_parent_keeps_their_role(admin_client):
+    await post_invitation(admin_client, "jo@example.com", role="head_coach")
+
+    await post_invitation(admin_client, "jo@example.com", role="family")
+
+    assert (await get_member(admin_client, "jo@example.com"))["role"] == "head_coach"
+
+
 @pytest.mark.parametrize("address", ["huw", "huw@", "huw@example.com\nBcc: eve@example.com"])
 async def test_one_invalid_address_rejects_the_request(admin_client, mailbox, address):
     response = await post_invitation(admin_client, "kate@example.com", address)

@@ -1,7 +1,6 @@
 """A loopback SMTP server with TLS, which implements the commands that SmtpMailer sends."""
 
 import email.policy
-import os
 import ssl
 import subprocess
 from base64 import b64decode
@@ -72,7 +71,7 @@ class SmtpServer(ThreadingTCPServer):
     allow_reuse_address = True
 
     def __init__(self, directory):
-        super().__init__(("127.0.0.1", int(os.environ.get("TEST_SMTP_PORT", "0"))), SmtpHandler)
+        super().__init__(("127.0.0.1", 0), SmtpHandler)
         subprocess.run(CERTIFICATE_COMMAND.split(), cwd=directory, check=True, capture_output=True)
         self.certificate_path = directory / "certificate.pem"
         self.tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)

@@ -55,7 +55,10 @@ async def get_or_create_members(
 async def invite_members(
     *, context: WriteContext, invitation: InvitationRequest
 ) -> InvitationResult:
-    """Invite each address and link it to the players. An active member keeps their role."""
+    """Invite each address and link it to the players.
+
+    An active member keeps their role, as does invited staff who are invited again as family.
+    """
     await require_in_division(context.db, PlayerModel, invitation.player_ids, context.division_id)
     members = await get_or_create_members(
         context=context, phone_by_email=dict.fromkeys(invitation.emails, ""), role=invitation.role
@@ -64,7 +67,8 @@ async def invite_members(
         email: member for email, member in members.items() if member.status != MemberStatus.ACTIVE
     }
     for invitee in invitees.values():
-        invitee.role = invitation.role
+        if invitation.role != Role.FAMILY or invitee.status == MemberStatus.DEACTIVATED:
+            invitee.role = invitation.role
     await add_family_links(
         db=context.db,
         links=[

@@ -28,6 +28,9 @@ class RateLimit:
 # Sized for every family of a club behind the clubhouse's one IP address.
 ADDRESS_LIMIT = RateLimit(name="address", max_request_count=1000, window=timedelta(minutes=10))
 LOGIN_LIMIT = RateLimit(name="login", max_request_count=10, window=timedelta(minutes=15))
+PASSWORD_CHANGE_LIMIT = RateLimit(
+    name="password", max_request_count=10, window=timedelta(minutes=15)
+)
 SIGN_IN_LINK_LIMIT = RateLimit(name="link", max_request_count=5, window=timedelta(minutes=15))
 
 
