@@ -56,6 +56,17 @@ test('invitation', async ({ seedVariant, openPhone, captureScreen, messages }) =
   await captureScreen(phone, 'club/welcome');
 });
 
+test('sessions', async ({ seedVariant, openPhone, captureScreen, messages }) => {
+  const phone = await openPhone((await seedVariant({ pastSessionCount: 6 })).headCoach);
+  await openTab(phone, messages.common.tabs.sessions);
+  await openTab(phone, messages.sessions.past);
+  await captureScreen(phone, 'club/sessions-past');
+  await phone.goto('/sessions/new');
+  await phone.getByRole('switch').click();
+  await phone.getByLabel(messages.sessions.repeat.until, { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'club/session-series');
+});
+
 test('roster import', async ({ seedVariant, openPhone, captureScreen, messages }) => {
   const phone = await openPhone((await seedVariant({ isEmpty: true })).admin);
   await phone.goto('/players/import');

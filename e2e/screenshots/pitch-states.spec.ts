@@ -83,7 +83,7 @@ test('attendance and changes with no signal', async ({
   messages,
 }) => {
   const division = await seedVariant();
-  const { blue, red, yellow } = await createTeams(division);
+  const { blue, yellow } = await createTeams(division);
   await markArrivals(division.coach, blue, 8);
   const phone = await openPhone(division.coach);
   await disconnectPhone(phone);

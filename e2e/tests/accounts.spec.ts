@@ -79,7 +79,7 @@ test('a parent in two divisions switches between them', async ({ openPhone }) =>
   await getButton(phone, 'U12: switch division').click();
   await phone.getByRole('radio', { name: 'U9' }).click();
 
-  await expect(phone.getByRole('radiogroup')).toHaveAccessibleName('Cian Doyle');
+  await expect(phone.getByRole('radiogroup', { name: 'Cian Doyle' })).toBeVisible();
 });
 
 test('a signed-in parent joins a second division from its invitation', async ({ openPhone }) => {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { seedDivision } from '../support/api-client';
-import { startSession } from '../support/arrangements';
+import { createSession, startSession } from '../support/arrangements';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import {
@@ -66,4 +66,14 @@ test('a session started and ended offline ends on the server', async ({ openPhon
   await expect
     .poll(() => headCoach.sendRequest('GET', `/sessions/${id}`))
     .toMatchObject({ status: 'ended', startedAt: expect.any(String) });
+});
+
+test("starting next week's session asks first", async ({ openPhone }) => {
+  const { headCoach } = await seedDivision({ isEmpty: true });
+  await createSession(headCoach, { startsAt: new Date(Date.now() + 7 * 86_400_000) });
+  const phone = await openLiveTab(await openPhone(headCoach));
+
+  await getButton(phone, 'Start session').click();
+
+  await expect(phone.getByRole('alertdialog', { name: 'Start this session now?' })).toBeVisible();
 });

@@ -119,3 +119,16 @@ test('the attendance export keeps a name that begins with = as text', async ({ o
 
   expect(await readFile(await download.path(), 'utf8')).toContain("'=1+1");
 });
+
+test('adding a player with an existing name and birth year asks first', async ({ openPhone }) => {
+  const { admin } = await seedDivision({ playerCount: 1 });
+  const { birthYear } = await admin.findPlayer('Finn Doyle');
+  const phone = await openPhone(admin);
+  await phone.goto('/players/new');
+
+  await phone.getByLabel('Full name').fill('finn doyle');
+  await phone.getByLabel('Birth year').fill(String(birthYear));
+  await getButton(phone, 'Save player').click();
+
+  await expect(phone.getByRole('alertdialog', { name: 'Already on the roster' })).toBeVisible();
+});

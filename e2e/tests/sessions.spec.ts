@@ -132,3 +132,14 @@ test('the Past list pages beyond the cache', async ({ openPhone }) => {
 
   await expect(phone.getByRole('button', { name: /attended/ })).toHaveCount(11);
 });
+
+test('a weekly series follows a first day that is changed afterwards', async ({ openPhone }) => {
+  const phone = await openPhone((await seedDivision({ isEmpty: true })).headCoach);
+  await getButton(phone, 'New session').click();
+  await phone.getByLabel('Date', { exact: true }).fill('2037-10-18');
+  await phone.getByRole('switch', { name: 'Repeat weekly' }).click();
+
+  await phone.getByLabel('Date', { exact: true }).fill('2037-10-17');
+
+  await expect(phone.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Saturday');
+});

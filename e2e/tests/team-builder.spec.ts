@@ -124,3 +124,16 @@ test('the builder is disabled, with the reason, when nobody has confirmed', asyn
   await expect(getButton(phone, 'Build teams')).toBeDisabled();
   await expect(phone.getByText('At least 2 players must be coming first.')).toBeVisible();
 });
+
+test('Publish is briefly disabled when it appears under the finger that generated the teams', async ({
+  openPhone,
+}) => {
+  const phone = await openBoard(await openPhone((await seedDivision()).headCoach));
+  await getButton(phone, 'Build teams from 36').click();
+  await expect(getButton(phone, 'Generate teams')).toBeInViewport({ ratio: 1 });
+  await phone.clock.pauseAt(Date.now() + 10_000);
+
+  await getButton(phone, 'Generate teams').click();
+
+  await expect(getButton(phone, 'Publish teams')).toBeDisabled();
+});

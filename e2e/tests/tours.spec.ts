@@ -155,3 +155,13 @@ test('the admin deletes a tour', async ({ openPhone }) => {
 
   await expect(phone.getByRole('heading', { name: 'No tours planned' })).toBeVisible();
 });
+
+test('Undo reopens an approved receipt', async ({ openPhone }) => {
+  const phone = await openTour(await openPhone((await seedDivision({ hasTours: true })).headCoach));
+  await getButton(phone, 'Approve').first().click();
+  await expect(phone.getByRole('heading', { name: 'To review · 2' })).toBeVisible();
+
+  await getButton(phone, 'Undo').click();
+
+  await expect(phone.getByRole('heading', { name: 'To review · 3' })).toBeVisible();
+});

@@ -60,5 +60,8 @@ export const previewServices: DeviceServices = {
   callPhoneNumber: (phoneNumber) => showMessage('Phone call', phoneNumber),
   openSystemSettings: () =>
     showMessage('System settings', 'A phone opens the settings of Ruckcall here.'),
+  setNativeColorScheme: (colorScheme) => {
+    document.body.style.colorScheme = colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+  },
   DateTimeInput,
 };

@@ -4,6 +4,7 @@ import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'exp
 import { Platform } from 'react-native';
 
 import type { CalendarEvent } from './device-services';
+import { waitForNativeDismissal } from './native-dismissal';
 
 const LAST_IOS_VERSION_REQUIRING_PERMISSION = 16;
 
@@ -13,6 +14,7 @@ export async function addCalendarEvent(event: CalendarEvent): Promise<void> {
     if (!permission.granted) throw new Error('Calendar permission was denied.');
   }
   await createEventInCalendarAsync(event);
+  await waitForNativeDismissal();
 }
 
 function isPermissionRequired(): boolean {

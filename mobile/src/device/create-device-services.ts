@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import { getApiUrl } from './api-url';
 import { addCalendarEvent } from './calendar';
@@ -33,6 +34,7 @@ export function createDeviceServices(): DeviceServices {
     addCalendarEvent,
     callPhoneNumber,
     openSystemSettings: openSettings,
+    setNativeColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
     DateTimeInput,
   };
 }

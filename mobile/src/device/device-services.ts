@@ -156,6 +156,8 @@ export interface DeviceServices {
   addCalendarEvent: (event: CalendarEvent) => Promise<void>;
   callPhoneNumber: (phoneNumber: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
+  /** Applies to the keyboard and the system's dialogs. `unspecified` follows the phone. */
+  setNativeColorScheme: (colorScheme: 'light' | 'dark' | 'unspecified') => void;
   /** Fills a 52 point high form field and opens the system picker. */
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

@@ -7,6 +7,7 @@ import {
 } from 'expo-image-picker';
 
 import type { FileSource, PickResult } from './device-services';
+import { waitForNativeDismissal } from './native-dismissal';
 import { convertPhoto, isPhoto } from './photo-conversion';
 
 /** Only the camera needs a permission: the photo and document pickers run outside the app. */
@@ -30,7 +31,8 @@ async function takePhoto(): Promise<PickResult> {
 async function convertPickerResult({ assets }: ImagePickerResult): Promise<PickResult> {
   const uri = assets?.[0]?.uri;
   if (uri === undefined) return { status: 'cancelled' };
-  return { status: 'picked', uri: await convertPhoto(uri) };
+  const [photoUri] = await Promise.all([convertPhoto(uri), waitForNativeDismissal()]);
+  return { status: 'picked', uri: photoUri };
 }
 
 async function pickDocument(): Promise<PickResult> {

@@ -1,11 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Role, TrainingSession } from '@/api/schema';
 
 import { isManager } from './roles';
 import type { Board } from './teams/board';
 import { MIN_TEAM_COUNT } from './teams/plan-teams';
+import { isImminent } from './training-sessions';
 
 export type NextStep =
   'buildTeams' | 'publishTeams' | 'takeAttendance' | 'followLive' | 'seeResponses';
@@ -18,8 +18,6 @@ interface NextStepInput {
   nowMs: number;
 }
 
-const ARRIVAL_WINDOW_MS = 2 * millisecondsInHour;
-
 /** Returns the action of Home's main button for a staff member. */
 export function getNextStep({ session, board, role, memberId, nowMs }: NextStepInput): NextStep {
   if (session.status === 'live') {
@@ -30,7 +28,6 @@ export function getNextStep({ session, board, role, memberId, nowMs }: NextStepI
     if (board.teams.length > 0) return 'publishTeams';
     if (board.pool.length >= MIN_TEAM_COUNT) return 'buildTeams';
   }
-  const isImminent =
-    isSameDay(session.startsAt, nowMs) || Date.parse(session.startsAt) - nowMs < ARRIVAL_WINDOW_MS;
-  return isImminent ? 'takeAttendance' : 'seeResponses';
+  const canArrive = isSameDay(session.startsAt, nowMs) || isImminent(session, nowMs);
+  return canArrive ? 'takeAttendance' : 'seeResponses';
 }

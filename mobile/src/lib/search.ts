@@ -13,3 +13,9 @@ export function matchesQuery(text: string, query: string): boolean {
     .split(/\s+/)
     .every((word) => normalizedText.includes(word));
 }
+
+/** Compares two names, ignoring case, accents, spaces and hyphens. */
+export function isSameLabel(first: string, second: string): boolean {
+  const buildKey = (text: string): string => normalizeText(text).replace(/[\s-]/g, '');
+  return buildKey(first) === buildKey(second);
+}

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { startOfDay } from 'date-fns/startOfDay';
 
@@ -5,6 +6,8 @@ import type { Role, TrainingSession } from '@/api/schema';
 
 import { sortBy, sumBy } from './collections';
 import { isAdmin, isManager, isStaff } from './roles';
+
+const ARRIVAL_WINDOW_MS = 2 * millisecondsInHour;
 
 export type WeekGroup = 'thisWeek' | 'nextWeek' | 'later';
 
@@ -21,6 +24,11 @@ export function isOpen({ status }: Pick<TrainingSession, 'status'>): boolean {
 /** A session stays upcoming until it ends or its day does. */
 export function isUpcoming(session: TrainingSession, nowMs: number): boolean {
   return session.status !== 'ended' && Date.parse(session.startsAt) >= startOfDay(nowMs).getTime();
+}
+
+/** Returns whether the session has started or starts within two hours. */
+export function isImminent(session: TrainingSession, nowMs: number): boolean {
+  return Date.parse(session.startsAt) - nowMs < ARRIVAL_WINDOW_MS;
 }
 
 export function findNextSession(

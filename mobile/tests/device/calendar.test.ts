@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { addCalendarEvent } from '@/device/calendar';
 
+jest.mock('@/device/native-dismissal');
 jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(),

@@ -11,6 +11,7 @@ const mockRequestCameraPermission = jest.fn();
 const mockSaveImage = jest.fn();
 const mockContext = { renderAsync: jest.fn(), resize: jest.fn(), release: jest.fn() };
 
+jest.mock('@/device/native-dismissal');
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: () => mockLaunchPicker('document') }));
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: () => mockLaunchPicker('camera'),

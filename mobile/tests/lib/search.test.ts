@@ -1,4 +1,4 @@
-import { matchesQuery } from '@/lib/search';
+import { isSameLabel, matchesQuery } from '@/lib/search';
 
 describe('matchesQuery', () => {
   it.each([
@@ -12,5 +12,15 @@ describe('matchesQuery', () => {
 
   it('requires every word of the query', () => {
     expect(matchesQuery('Finn Doyle', 'finn hughes')).toBe(false);
+  });
+});
+
+describe('isSameLabel', () => {
+  it.each([
+    ['Scrum half', 'scrum-half', true],
+    ['Segunda línea', 'Segunda linea', true],
+    ['Scrum-half', 'Fly-half', false],
+  ])('compares %s with %s as %s', (first, second, expected) => {
+    expect(isSameLabel(first, second)).toBe(expected);
   });
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { TAB_ROLE } from '@/components/ui/touchable';
 import { en } from '@/i18n/en';
 import accounts from '@dev/accounts.json';
 import { MAGIC_TOKEN } from '@dev/stand-ins/in-memory-api';
@@ -13,7 +14,7 @@ import {
 const REFUSAL_TEXT = 'Invitation not found or expired';
 
 function getHomeTab() {
-  return screen.getByRole('tab', { name: en.common.tabs.index });
+  return screen.getByRole(TAB_ROLE, { name: en.common.tabs.index });
 }
 
 describe('the sign-in form', () => {
@@ -86,7 +87,7 @@ describe('a magic link', () => {
     await pressControl(en.common.continue);
 
     expect(getHomeTab()).toBeSelected();
-    expect(screen.queryByRole('tab', { name: en.common.tabs.players })).not.toBeOnTheScreen();
+    expect(screen.queryByRole(TAB_ROLE, { name: en.common.tabs.players })).not.toBeOnTheScreen();
   });
 
   it('shows the refusal for an unknown token', async () => {

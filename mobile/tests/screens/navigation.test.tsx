@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { SyncBanner } from '@/components/changes/sync-banner';
+import { TAB_ROLE } from '@/components/ui/touchable';
 import { en } from '@/i18n/en';
 import { i18n } from '@/i18n/i18n';
 import { ALLERGY, buildTeam } from '@tests/support/division';
@@ -66,7 +67,7 @@ const ROUTES = [
   ['/', 'family', 'Ada'],
   ['/changes', 'family', en.changes.empty.title],
   ['/files/[fileKey]?title=Passport', 'family', 'Passport'],
-  ['/history', 'coach', 'Ben'],
+  ['/history', 'coach', en.history.average],
   ['/medical', 'coach', 'Dr Rao'],
   ['/members', 'admin', 'Sam coach'],
   ['/members/invite', 'admin', en.members.invitePeople],
@@ -140,7 +141,7 @@ it.each([
   await renderApp(await preparePhone(role));
 
   const tabs = Object.entries(en.common.tabs).filter(([, name]) =>
-    screen.queryByRole('tab', { name }),
+    screen.queryByRole(TAB_ROLE, { name }),
   );
   expect(tabs.map(([key]) => key)).toEqual(expectedTabs);
 });
@@ -223,6 +224,6 @@ describe('a render error', () => {
   it('leaves the failing route on Go to Home', async () => {
     await pressControl(en.common.goHome);
 
-    expect(screen.getByRole('tab', { name: en.common.tabs.index })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: en.common.tabs.index })).toBeSelected();
   });
 });

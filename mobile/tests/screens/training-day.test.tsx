@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { AttendanceRow } from '@/components/attendance/attendance-row';
 import { AttendanceScreen } from '@/components/attendance/attendance-screen';
 import { Text } from '@/components/ui/text';
+import { TAB_ROLE } from '@/components/ui/touchable';
 import { en } from '@/i18n/en';
 import { i18n } from '@/i18n/i18n';
 import { NOW } from '@tests/support/division';
@@ -156,7 +157,7 @@ describe('a live session', () => {
   );
 
   it.each([
-    ['tab', en.sessions.tabs.responses],
+    [TAB_ROLE, en.sessions.tabs.responses],
     ['button', en.attendance.title],
   ])('keeps the screen awake until the %s "%s" hides Live', async (role, name) => {
     await openLiveTab('coach');

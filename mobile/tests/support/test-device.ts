@@ -81,6 +81,7 @@ export async function createTestDevice(apiUrl, fetch) {
     },
     fileStore: createFileStore(device, fetch),
     requestConfirmation: async () => true,
+    setNativeColorScheme: () => undefined,
     DateTimeInput: () => null,
   };
   return Object.assign(device, { services });

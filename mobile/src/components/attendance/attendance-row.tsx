@@ -36,6 +36,9 @@ export function AttendanceRow({
   const mark = useDivisionData((data) =>
     findByPlayerId(selectTrainingSession(data, sessionId).attendance, player.id),
   );
+  const answer = useDivisionData(
+    (data) => findByPlayerId(selectTrainingSession(data, sessionId).responses, player.id)?.answer,
+  );
   const healthRecords = useDivisionData((data) => data.roster.healthRecords);
   const state = mark?.state ?? 'unmarked';
   const stateLabel = t(`attendance.states.${state}`);
@@ -47,7 +50,9 @@ export function AttendanceRow({
         title={player.name}
         subtitle={joinDetails(
           mark?.state === 'arrived' ? `${stateLabel} ${formatTime(mark.at)}` : stateLabel,
-          player.position,
+          state === 'unmarked' && answer === 'no'
+            ? t('responses.answers.session.no')
+            : player.position,
         )}
         subtitleLineCount={1}
         leading={<AttendanceMark state={state} size={36} />}

@@ -154,6 +154,7 @@ export function AttendanceScreen({ sessionId }: { sessionId: string }): ReactNod
         <Footer>
           <Button
             label={t('attendance.walkUp.open')}
+            doubleTapKey={String(isWalkUpOpen)}
             icon="person-add-outline"
             tone="secondary"
             onPress={() => setIsWalkUpOpen(true)}

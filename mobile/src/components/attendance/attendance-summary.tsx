@@ -45,7 +45,7 @@ export function AttendanceSummary({
       <Row>
         {teamName ? <Shirt color={teamName} size={38} /> : <Avatar icon="people" tone="success" />}
         <Fill>
-          <Text variant="title" aria-live="polite">
+          <Text variant="title">
             {t('attendance.arrivedOf', { count: arrived.length, total: players.length })}
           </Text>
           <Caption>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountQuery, useChangePassword, useUpdateAccount } from '@/api/account';
 import type { Account } from '@/api/schema';
-import { FormTextField } from '@/components/forms/form-text-field';
 import { SubmitButton } from '@/components/forms/submit-button';
-import { NewPasswordField, PhoneField } from '@/components/forms/typed-fields';
+import { NewPasswordField } from '@/components/forms/typed-fields';
+import { ProfileFields } from '@/components/settings/profile-fields';
 import { QueryContent } from '@/components/ui/query-content';
 import { Skeleton } from '@/components/ui/skeleton';
 import { TitleBlock } from '@/components/ui/title-block';
@@ -40,22 +40,7 @@ function WelcomeForm({ account }: { account: Account }): ReactNode {
 
   return (
     <>
-      <FormTextField
-        form={form}
-        name="displayName"
-        nextName="phone"
-        label={t('settings.profile.name')}
-        isRequired
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <PhoneField
-        form={form}
-        name="phone"
-        label={t('settings.profile.phone')}
-        hint={t('settings.profile.phoneHint')}
-        autoComplete="tel"
-      />
+      <ProfileFields form={form} nameField="displayName" phoneField="phone" />
       {!account.hasPassword && (
         <NewPasswordField form={form} name="newPassword" label={t('auth.welcome.password')} />
       )}

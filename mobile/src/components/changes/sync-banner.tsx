@@ -28,12 +28,13 @@ function Banner({
   const { background, foreground } = TONES[tone];
   return (
     <Touchable
+      aria-live="polite"
       hitSlop={4}
       onPress={() => router.push('/changes')}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} color={foreground} />
-      <Text variant="captionStrong" color={foreground} aria-live="polite" style={styles.message}>
+      <Text variant="captionStrong" color={foreground} style={styles.message}>
         {message}
       </Text>
       <Icon name="chevron-forward" size={16} color={foreground} />

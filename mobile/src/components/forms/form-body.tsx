@@ -1,11 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 
 import { Footer } from '@/components/ui/footer';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { useConfirmDiscardEdits } from '@/hooks/use-confirm';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useGoBack } from '@/hooks/use-go-back';
 
 import { SubmitButton, type SubmitButtonProps } from './submit-button';
@@ -16,17 +14,11 @@ export function FormBody<Values extends FieldValues>({
   onSubmitted,
   ...submitProps
 }: SubmitButtonProps<Values> & { children: ReactNode }): ReactNode {
-  const navigation = useNavigation();
   const goBack = useGoBack();
-  const confirmDiscardEdits = useConfirmDiscardEdits();
   const { isDirty } = useFormState({ control: submitProps.form.control });
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  usePreventRemove(isDirty && !isSubmitted, ({ data }) => {
-    void confirmDiscardEdits().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  useDiscardGuard(isDirty && !isSubmitted);
 
   // Navigation waits for the render that lifts the guard above.
   const leaveForm = useEffectEvent(onSubmitted ?? goBack);

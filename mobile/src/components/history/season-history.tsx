@@ -22,6 +22,8 @@ import { listActivePlayers } from '@/lib/roster';
 import { AttendanceChart } from './attendance-chart';
 import { ExportFooter } from './export-footer';
 
+const MISSED_SESSION_COUNT = 3;
+
 function AbsentPlayers({ playerIds }: { playerIds: readonly string[] }): ReactNode {
   const { t } = useTranslation();
   const players = listActivePlayers(
@@ -82,7 +84,9 @@ function LoadedHistory({
           />
           <AttendanceChart sessions={sessions} />
         </Card>
-        <AbsentPlayers playerIds={missedLastThreePlayerIds} />
+        {sessions.length >= MISSED_SESSION_COUNT && (
+          <AbsentPlayers playerIds={missedLastThreePlayerIds} />
+        )}
       </RefreshableContent>
       <ExportFooter />
     </>

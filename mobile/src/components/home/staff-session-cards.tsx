@@ -1,9 +1,10 @@
 import { type Href, useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TrainingSession } from '@/api/schema';
+import type { ReplaceTeams, TrainingSession } from '@/api/schema';
 import { ResponseTiles } from '@/components/responses/response-tiles';
+import { TeamBuilderSheet } from '@/components/teams/builder/team-builder-sheet';
 import { DUTIES } from '@/components/teams/duties';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
@@ -14,6 +15,7 @@ import { PitchPanel } from '@/components/ui/pitch-panel';
 import { Touchable } from '@/components/ui/touchable';
 import { useMemberId, useRole, useRoster } from '@/hooks/use-division-data';
 import { useNow } from '@/hooks/use-now';
+import { useSubmitMutations } from '@/hooks/use-submit-mutations';
 import { getNextStep, type NextStep } from '@/lib/next-step';
 import { countResponses } from '@/lib/responses';
 import { buildBoard } from '@/lib/teams/board';
@@ -28,17 +30,25 @@ export function StaffSessionCards({ session }: { session: TrainingSession }): Re
   const role = useRole();
   const memberId = useMemberId();
   const nowMs = useNow();
+  const submitMutations = useSubmitMutations();
+  const [isBuilderOpen, setIsBuilderOpen] = useState(false);
   const board = buildBoard(session, roster);
   const nextStep = getNextStep({ session, board, role, memberId, nowMs });
   const ownDuties = DUTIES.filter(({ field }) => session[field] === memberId);
 
   const actionByStep: Record<NextStep, { icon: IconName; href: Href }> = {
-    buildTeams: { icon: 'shuffle', href: `/sessions/${session.id}?sheet=builder` },
+    buildTeams: { icon: 'shuffle', href: `/sessions/${session.id}?tab=teams` },
     publishTeams: { icon: 'megaphone-outline', href: `/sessions/${session.id}?tab=teams` },
     takeAttendance: { icon: 'checkmark-done', href: `/sessions/${session.id}/attendance` },
     followLive: { icon: 'play', href: `/sessions/${session.id}?tab=live` },
     seeResponses: { icon: 'people-outline', href: `/sessions/${session.id}` },
   };
+
+  function saveTeams(mutation: ReplaceTeams): void {
+    void submitMutations(mutation);
+    setIsBuilderOpen(false);
+    router.push(actionByStep.buildTeams.href);
+  }
 
   return (
     <>
@@ -54,7 +64,11 @@ export function StaffSessionCards({ session }: { session: TrainingSession }): Re
           label={t(`home.nextStep.${nextStep}`)}
           icon={actionByStep[nextStep].icon}
           tone="pitchSolid"
-          onPress={() => router.push(actionByStep[nextStep].href)}
+          onPress={() =>
+            nextStep === 'buildTeams'
+              ? setIsBuilderOpen(true)
+              : router.push(actionByStep[nextStep].href)
+          }
         />
       </PitchPanel>
       {ownDuties.length > 0 && (
@@ -75,6 +89,13 @@ export function StaffSessionCards({ session }: { session: TrainingSession }): Re
         .map((team) => (
           <MyTeamCard key={team.id} session={session} team={team} />
         ))}
+      {isBuilderOpen && (
+        <TeamBuilderSheet
+          session={session}
+          onGenerate={saveTeams}
+          onClose={() => setIsBuilderOpen(false)}
+        />
+      )}
     </>
   );
 }

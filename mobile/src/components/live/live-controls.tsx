@@ -5,11 +5,14 @@ import type { TrainingSession } from '@/api/schema';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
+import { useConfirm } from '@/hooks/use-confirm';
 import { useEndSession } from '@/hooks/use-end-session';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useMemberSession } from '@/hooks/use-member-session';
 import { useSubmitMutations } from '@/hooks/use-submit-mutations';
 import { findNextBlock, findRunningBlock } from '@/lib/block-timing';
-import { createTimestamp } from '@/sync/clock';
+import { isImminent } from '@/lib/training-sessions';
+import { createTimestamp, getServerTimeMs } from '@/sync/clock';
 
 const REPEAT_TAP_WINDOW_MS = 1000;
 
@@ -17,6 +20,8 @@ export function LiveControls({ session }: { session: TrainingSession }): ReactNo
   const { t } = useTranslation();
   const { store } = useMemberSession();
   const submitMutations = useSubmitMutations();
+  const confirmAction = useConfirm();
+  const { formatDayAndTime } = useFormatter();
   const endSession = useEndSession(session.id);
   const lastAdvanceMsRef = useRef(0);
   const runningBlock = findRunningBlock(session);
@@ -34,10 +39,21 @@ export function LiveControls({ session }: { session: TrainingSession }): ReactNo
     });
   }
 
+  async function startSession(): Promise<void> {
+    const isConfirmed =
+      isImminent(session, getServerTimeMs(store)) ||
+      (await confirmAction({
+        title: t('live.earlyStartTitle'),
+        message: t('live.earlyStartMessage', { date: formatDayAndTime(session.startsAt) }),
+        confirmLabel: t('live.start'),
+      }));
+    if (isConfirmed) advanceBlock();
+  }
+
   if (session.status === 'planned') {
     return (
       <Footer>
-        <Button label={t('live.start')} icon="play" onPress={advanceBlock} />
+        <Button label={t('live.start')} icon="play" onPress={() => void startSession()} />
       </Footer>
     );
   }

@@ -1,4 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import {
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,12 +24,17 @@ import { matchesQuery } from '@/lib/search';
 
 const MAX_RESULT_COUNT = 6;
 
-interface ControlProps<Value> {
-  value: Value;
-  onChange: (value: Value) => void;
+interface AccessFieldProps<Values extends FieldValues, Value> {
+  form: UseFormReturn<Values>;
+  name: FieldPathByValue<Values, Value>;
 }
 
-export function RoleField({ value, onChange }: ControlProps<Role>): ReactNode {
+export function RoleField<Values extends FieldValues>({
+  form,
+  name,
+}: AccessFieldProps<Values, Role>): ReactNode {
+  const { field } = useController({ control: form.control, name });
+  const value: Role = field.value;
   const { t } = useTranslation();
   const options = ROLES.map((role) => ({ value: role, label: t(`common.roles.${role}`) }));
   return (
@@ -32,15 +43,17 @@ export function RoleField({ value, onChange }: ControlProps<Role>): ReactNode {
       hint={t(`members.roleHints.${value}`)}
       options={options}
       value={value}
-      onChange={onChange}
+      onChange={field.onChange}
     />
   );
 }
 
-export function LinkedPlayersField({
-  value: playerIds,
-  onChange,
-}: ControlProps<string[]>): ReactNode {
+export function LinkedPlayersField<Values extends FieldValues>({
+  form,
+  name: fieldName,
+}: AccessFieldProps<Values, string[]>): ReactNode {
+  const { field } = useController({ control: form.control, name: fieldName });
+  const playerIds: string[] = field.value;
   const { t } = useTranslation();
   const players = sortByName(useRoster().players);
   const [query, setQuery] = useState('');
@@ -66,7 +79,7 @@ export function LinkedPlayersField({
             title={name}
             isChecked={playerIds.includes(id)}
             disabled={!playerIds.includes(id) && playerIds.length >= MAX_COUNT.linkedPlayers}
-            onPress={() => onChange(toggleItem(playerIds, id))}
+            onPress={() => field.onChange(toggleItem(playerIds, id))}
           />
         ))}
         {query.trim() !== '' && matches.length === 0 && (

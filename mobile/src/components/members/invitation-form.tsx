@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useInviteMembers } from '@/api/members';
@@ -76,21 +76,9 @@ export function InvitationForm({ initialPlayerIds }: { initialPlayerIds: string[
           autoCorrect={false}
           maxLength={MAX_COUNT.invitedEmails * MAX_LENGTH.email}
         />
-        <Controller
-          control={form.control}
-          name="role"
-          render={({ field: { value, onChange } }) => (
-            <RoleField value={value} onChange={onChange} />
-          )}
-        />
+        <RoleField form={form} name="role" />
       </Card>
-      <Controller
-        control={form.control}
-        name="playerIds"
-        render={({ field: { value, onChange } }) => (
-          <LinkedPlayersField value={value} onChange={onChange} />
-        )}
-      />
+      <LinkedPlayersField form={form} name="playerIds" />
     </FormBody>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useMembersQuery, useUpdateMember } from '@/api/members';
@@ -65,21 +65,9 @@ function MemberForm({ member }: { member: MemberDetail }): ReactNode {
       <MemberSummary member={member} />
       <Card>
         <SectionHeader title={t('members.access')} />
-        <Controller
-          control={form.control}
-          name="role"
-          render={({ field: { value, onChange } }) => (
-            <RoleField value={value} onChange={onChange} />
-          )}
-        />
+        <RoleField form={form} name="role" />
       </Card>
-      <Controller
-        control={form.control}
-        name="playerIds"
-        render={({ field: { value, onChange } }) => (
-          <LinkedPlayersField value={value} onChange={onChange} />
-        )}
-      />
+      <LinkedPlayersField form={form} name="playerIds" />
       {!isSelf && member.state !== 'deactivated' && <RevokeButton member={member} />}
     </FormBody>
   );

@@ -12,6 +12,7 @@ import { Field } from '@/components/ui/field';
 import { NumberSelector } from '@/components/ui/number-selector';
 import { SectionHeader } from '@/components/ui/section-header';
 import { MIN_BIRTH_YEAR } from '@/constants/limits';
+import { useConfirm } from '@/hooks/use-confirm';
 import { useAreHealthRecordsExpired, useRoster } from '@/hooks/use-division-data';
 import { useMemberSession } from '@/hooks/use-member-session';
 import { useNow } from '@/hooks/use-now';
@@ -19,7 +20,12 @@ import { findByPlayerId } from '@/lib/collections';
 import { formatBloodType } from '@/lib/roster';
 
 import { HealthUnavailableNotice, StaffOnlyHealthHeader } from './health-card';
-import { buildPlayerMutations, buildPlayerValues, type PlayerValues } from './player-values';
+import {
+  buildPlayerMutations,
+  buildPlayerValues,
+  hasMatchingPlayer,
+  type PlayerValues,
+} from './player-values';
 
 const LEVELS = [1, 2, 3, 4, 5];
 const BLOOD_TYPES: readonly BloodType[] = [
@@ -82,7 +88,8 @@ function HealthFields({ form }: { form: UseFormReturn<PlayerValues> }): ReactNod
 export function PlayerForm({ player }: { player?: Player }): ReactNode {
   const { t } = useTranslation();
   const memberSession = useMemberSession();
-  const { division, healthRecords } = useRoster();
+  const { division, players, healthRecords } = useRoster();
+  const confirmAction = useConfirm();
   const isHealthExpired = useAreHealthRecordsExpired();
   const currentYear = new Date(useNow()).getFullYear();
   const [initialValues] = useState(
@@ -98,7 +105,18 @@ export function PlayerForm({ player }: { player?: Player }): ReactNode {
     ...division.positions.map((value) => ({ value, label: value })),
   ];
 
-  function savePlayer(values: PlayerValues): Promise<void> {
+  function confirmDuplicate({ name, birthYear }: PlayerValues): Promise<boolean> {
+    return confirmAction({
+      title: t('players.duplicateTitle'),
+      message: t('players.duplicateMessage', { name, year: birthYear }),
+      confirmLabel: t('common.saveAnyway'),
+      isDestructive: false,
+    });
+  }
+
+  async function savePlayer(values: PlayerValues): Promise<unknown> {
+    if (!player && hasMatchingPlayer(players, values) && !(await confirmDuplicate(values)))
+      return false;
     const target = {
       playerId: player?.id ?? memberSession.services.generateUuid(),
       isNew: player === undefined,

@@ -1,6 +1,9 @@
 import type { HealthRecord, Mutation, NewPlayer, Player } from '@/api/schema';
 import { hasFields, pickChangedFields } from '@/lib/collections';
 import { DEFAULT_LEVEL, EMPTY_HEALTH_FIELDS } from '@/lib/roster';
+import { isSameLabel } from '@/lib/search';
+
+const NEGATIVE_ANSWER = /^(none|no|nil|n\/a|ninguna|ninguno|no tiene|-+)\.?$/i;
 
 type HealthFields = typeof EMPTY_HEALTH_FIELDS;
 
@@ -11,10 +14,15 @@ export interface PlayerValues extends HealthFields {
   position: string;
 }
 
+/** "None" is stored as empty, so that it raises no health marker. */
+function parseHealthNote(text: string): string {
+  return NEGATIVE_ANSWER.test(text.trim()) ? '' : text.trim();
+}
+
 function pickHealthFields(source: HealthFields): HealthFields {
   return {
-    allergies: source.allergies.trim(),
-    medications: source.medications.trim(),
+    allergies: parseHealthNote(source.allergies),
+    medications: parseHealthNote(source.medications),
     bloodType: source.bloodType,
     coverage: source.coverage.trim(),
     coverageNumber: source.coverageNumber.trim(),
@@ -41,6 +49,11 @@ export function buildPlayerValues(
     position: player?.position ?? '',
     ...pickHealthFields(record ?? EMPTY_HEALTH_FIELDS),
   };
+}
+
+export function hasMatchingPlayer(players: readonly Player[], values: PlayerValues): boolean {
+  const { name, birthYear } = parsePlayerFields(values);
+  return players.some((player) => player.birthYear === birthYear && isSameLabel(player.name, name));
 }
 
 /** Returns the mutations for the fields that differ between `initialValues` and `values`. */

@@ -28,6 +28,7 @@ export function NoteSheet({ session, player, response, onClose }: NoteSheetProps
   return (
     <FormSheet
       form={form}
+      initialFieldName="note"
       title={t('responses.note.title')}
       subtitle={player.name}
       submitLabel={t('common.save')}
@@ -40,7 +41,6 @@ export function NoteSheet({ session, player, response, onClose }: NoteSheetProps
         label={t('responses.note.label')}
         placeholder={t('responses.note.placeholder')}
         multiline
-        autoFocus
       />
     </FormSheet>
   );

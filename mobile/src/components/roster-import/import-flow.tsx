@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import type { RosterSource } from '@/api/roster-import';
 import type { ImportResult } from '@/api/schema';
 import { useDeviceServices } from '@/hooks/use-device-services';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { runBestEffort } from '@/sync/retry';
 
 import { ResultStep } from './result-step';
@@ -14,6 +15,7 @@ export function ImportFlow(): ReactNode {
   const [pastedText, setPastedText] = useState('');
   const [source, setSource] = useState<RosterSource | null>(null);
   const [result, setResult] = useState<ImportResult | null>(null);
+  useDiscardGuard(result === null && (source !== null || pastedText !== ''));
 
   useEffect(() => {
     if (source === null || !('fileName' in source)) return;

@@ -28,16 +28,10 @@ type SessionTab = (typeof SESSION_TABS)[number];
 interface SessionDetailProps {
   sessionId: string;
   tab: SessionTab;
-  opensBuilder: boolean;
   onTabChange: (tab: SessionTab) => void;
 }
 
-export function SessionDetail({
-  sessionId,
-  tab,
-  opensBuilder,
-  onTabChange,
-}: SessionDetailProps): ReactNode {
+export function SessionDetail({ sessionId, tab, onTabChange }: SessionDetailProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const role = useRole();
@@ -45,7 +39,7 @@ export function SessionDetail({
   const { formatDayAndTime } = useFormatter();
   const session = useTrainingSession(sessionId);
   const teamEditor = useTeamEditor(session);
-  const [sheet, setSheet] = useState<'menu' | 'builder' | null>(opensBuilder ? 'builder' : null);
+  const [sheet, setSheet] = useState<'menu' | 'builder' | null>(null);
   const openBuilder = (): void => setSheet('builder');
   const closeSheet = (): void => setSheet(null);
   const minutes = sumMinutes(session.blocks);

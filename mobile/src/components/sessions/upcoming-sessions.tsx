@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { TrainingSession } from '@/api/schema';
 import { Button } from '@/components/ui/button';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SPACING } from '@/constants/theme';
 import { useRole, useTrainingSessions } from '@/hooks/use-division-data';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { groupBy } from '@/lib/collections';
 import { isManager } from '@/lib/roles';
@@ -20,11 +22,17 @@ export function UpcomingSessions(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const role = useRole();
+  const { formatMonth } = useFormatter();
   const nowMs = useNow();
   const sessions = sortByStart(
     useTrainingSessions().filter((session) => isUpcoming(session, nowMs)),
   );
-  const weeks = [...groupBy(sessions, (session) => getWeekGroup(session, nowMs))];
+
+  function getSectionTitle(session: TrainingSession): string {
+    const week = getWeekGroup(session, nowMs);
+    return week === 'later' ? formatMonth(session.startsAt) : t(`sessions.weeks.${week}`);
+  }
+
   const newButton = isManager(role) && (
     <Button
       label={t('sessions.newSessionShort')}
@@ -36,11 +44,9 @@ export function UpcomingSessions(): ReactNode {
   );
   return (
     <GroupedList
-      sections={weeks.map(([week, items], index) => ({
-        key: week,
-        header: (
-          <SectionHeader title={t(`sessions.weeks.${week}`)} accessory={index === 0 && newButton} />
-        ),
+      sections={[...groupBy(sessions, getSectionTitle)].map(([title, items], index) => ({
+        key: title,
+        header: <SectionHeader title={title} accessory={index === 0 && newButton} />,
         items,
       }))}
       renderItem={(session) => <SessionRow session={session} />}

@@ -9,6 +9,8 @@ import { Field } from '@/components/ui/field';
 import { Row } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/section-header';
 import { MAX_COUNT } from '@/constants/limits';
+import { useRoster } from '@/hooks/use-division-data';
+import { isSameLabel } from '@/lib/search';
 
 import type { DivisionValues } from './division-values';
 
@@ -20,6 +22,18 @@ export function PositionFields({ form }: { form: UseFormReturn<DivisionValues> }
     control: form.control,
     name: 'positions',
   });
+  const { positions } = useRoster().division;
+
+  /** A position that the preset only spells differently is renamed, so its players keep it. */
+  function applyPreset(names: string[]): void {
+    replace(
+      names.map((name) => ({
+        name,
+        previousName: positions.find((position) => isSameLabel(position, name)),
+      })),
+    );
+  }
+
   return (
     <Card>
       <SectionHeader title={t('settings.positions.title')} />
@@ -32,11 +46,7 @@ export function PositionFields({ form }: { form: UseFormReturn<DivisionValues> }
               tone="success"
               isSmall
               onPress={() =>
-                replace(
-                  t(`settings.positions.presets.${preset}.names`)
-                    .split(', ')
-                    .map((name) => ({ name })),
-                )
+                applyPreset(t(`settings.positions.presets.${preset}.names`).split(', '))
               }
             />
           ))}

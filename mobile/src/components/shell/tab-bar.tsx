@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { TAB_ROLE, Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useRole } from '@/hooks/use-division-data';
@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             onPress={() => selectTab(name)}
             style={styles.tab}

@@ -16,6 +16,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Caption } from '@/components/ui/text';
 import { MAX_COUNT } from '@/constants/limits';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useConfirmPastDate } from '@/hooks/use-confirm-past-date';
 import { useDeviceServices } from '@/hooks/use-device-services';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
@@ -62,6 +63,7 @@ export function TourForm({ tour }: { tour?: Tour }): ReactNode {
   const { locale } = useFormatter();
   const { generateUuid } = useDeviceServices();
   const confirmAction = useConfirm();
+  const confirmPastDate = useConfirmPastDate();
   const [tourId] = useState(() => tour?.id ?? generateUuid());
   const createTour = useCreateTour();
   const updateTour = useUpdateTour(tourId);
@@ -72,7 +74,10 @@ export function TourForm({ tour }: { tour?: Tour }): ReactNode {
 
   async function saveTour(values: TourValues): Promise<unknown> {
     const fields = parseTourValues(values, locale);
-    if (tour === undefined) return createTour.mutateAsync({ id: tourId, ...fields });
+    if (tour === undefined) {
+      if (!(await confirmPastDate(values.departDate))) return false;
+      return createTour.mutateAsync({ id: tourId, ...fields });
+    }
     const count = countWhere(
       tour.documents,
       (document) => !fields.documentKinds.includes(document.kind),

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useIsCompact } from '@/hooks/use-is-compact';
+import { useIsSettling } from '@/hooks/use-is-settling';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -17,6 +18,11 @@ interface ButtonProps extends TouchableProps {
   /** Shares its row equally with the other buttons that fill. */
   fillsRow?: boolean;
   isLoading?: boolean;
+  /**
+   * Set it on a button that can appear under a finger. The button then ignores the second half of a
+   * double tap after it mounts, and after each change of this value.
+   */
+  doubleTapKey?: string;
 }
 
 export function Button({
@@ -26,19 +32,21 @@ export function Button({
   isSmall = false,
   fillsRow = false,
   isLoading = false,
+  doubleTapKey,
   disabled,
   style,
   ...touchableProps
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const isCompact = useIsCompact();
+  const isSettling = useIsSettling(doubleTapKey);
   const { background, foreground } = TONES[tone];
   const hasSmallLabel = isSmall || (fillsRow && isCompact);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={disabled === true || isLoading}
+      disabled={disabled === true || isLoading || isSettling}
       {...touchableProps}
       style={[
         styles.button,

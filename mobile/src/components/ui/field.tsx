@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 
 import { Column } from './layout';
@@ -20,12 +21,13 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Caption>{label}</Caption>
       {children}
       {error ? (
-        <Caption role="alert" aria-live="polite" variant="captionStrong" color="danger">
+        <Caption role="alert" variant="captionStrong" color="danger">
           {error}
         </Caption>
       ) : null}

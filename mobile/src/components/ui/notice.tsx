@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TONES } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
@@ -20,16 +21,26 @@ interface NoticeProps {
   title: string;
   message?: string | null;
   icon?: IconName;
+  /** An icon button beside the title. */
+  accessory?: ReactNode;
   children?: ReactNode;
 }
 
-export function Notice({ tone, title, message, icon, children }: NoticeProps): ReactNode {
+export function Notice({
+  tone,
+  title,
+  message,
+  icon,
+  accessory,
+  children,
+}: NoticeProps): ReactNode {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? title : undefined);
   return (
     <Column
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isAlert ? 'alert' : undefined}
       gap="sm"
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
@@ -38,6 +49,7 @@ export function Notice({ tone, title, message, icon, children }: NoticeProps): R
         <Text variant="denseStrong" color={foreground}>
           {title}
         </Text>
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
       </Row>
       {message ? <Text variant="dense">{message}</Text> : null}
       {children}
@@ -47,4 +59,5 @@ export function Notice({ tone, title, message, icon, children }: NoticeProps): R
 
 const styles = StyleSheet.create({
   notice: { padding: SPACING.md, borderRadius: RADIUS.card },
+  accessory: { margin: -SPACING.md, marginLeft: 'auto' },
 });

@@ -6,7 +6,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { TAB_ROLE, Touchable } from './touchable';
 
 const MAX_EQUAL_WIDTH_COUNT = 3;
 
@@ -45,7 +45,7 @@ export function PillTabs<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.tab, hasEqualWidths && styles.equalTab]}

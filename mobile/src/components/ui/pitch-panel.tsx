@@ -25,14 +25,17 @@ export function PitchPanel({
   return (
     <Column {...columnProps} style={[styles.panel, { backgroundColor: colors.pitchEnd }, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
+        {/* A view box stretches with the panel, whereas a percentage size is cached. */}
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
               <Stop offset="0" stopColor={colors.pitchStart} />
               <Stop offset="1" stopColor={colors.pitchEnd} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+        </Svg>
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Path
             d={STRIPES_PATH}
             fill={colors.onPitch}

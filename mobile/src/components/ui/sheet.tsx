@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -18,16 +19,19 @@ const DISMISS_DISTANCE = 80;
 const SLIDE_CONFIG = { duration: 160 };
 
 export interface SheetProps extends Omit<TitleBlockProps, 'trailing'> {
+  onShow?: () => void;
   onClose: () => void;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet, open while mounted. iOS cannot present one Modal while another closes. */
-export function Sheet({ onClose, footer, children, ...titleProps }: SheetProps): ReactNode {
+export function Sheet({ onShow, onClose, footer, children, ...titleProps }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // A link or a notification can open another screen, which the Modal would otherwise cover.
+  const isFocused = useIsFocused();
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, SLIDE_CONFIG)), [offset]);
@@ -43,6 +47,8 @@ export function Sheet({ onClose, footer, children, ...titleProps }: SheetProps):
 
   return (
     <Modal
+      visible={isFocused}
+      onShow={onShow}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,6 +1,6 @@
 import { type ComponentPropsWithRef, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 
 import { CONTROL_HEIGHT, SPACING } from '@/constants/theme';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
@@ -9,6 +9,9 @@ import { useColors } from '@/hooks/use-colors';
 import { type FieldProps, OutlinedField } from './field';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
+
+// iOS keeps a multiline field above the keyboard only when it grows instead of scrolling.
+const SCROLLS_MULTILINE_TEXT = Platform.OS !== 'ios';
 
 type InputProps = ComponentPropsWithRef<typeof TextInput>;
 export type TextFieldProps = FieldProps & InputProps;
@@ -42,6 +45,7 @@ export function TextField({
       <Row gap="xs">
         <ThemedInput
           aria-label={label}
+          scrollEnabled={SCROLLS_MULTILINE_TEXT}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
@@ -75,5 +79,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
-  multiline: { minHeight: 84, maxHeight: 180, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 84,
+    maxHeight: SCROLLS_MULTILINE_TEXT ? 180 : undefined,
+    textAlignVertical: 'top',
+  },
 });

@@ -1,9 +1,11 @@
 import { type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { ShowToastContext, type Toast } from '@/hooks/use-toast';
 
 import { Row } from './layout';
@@ -15,18 +17,23 @@ const ACTION_DURATION_MS = 8000;
 // Clears a footer or the tab bar.
 const BOTTOM_OFFSET = 84;
 
-function ToastBar({ toast: { message, action } }: { toast: Toast }): ReactNode {
+interface ToastBarProps {
+  toast: Toast;
+  isKeyboardVisible: boolean;
+}
+
+function ToastBar({ toast: { message, action }, isKeyboardVisible }: ToastBarProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const position = isKeyboardVisible
+    ? { top: insets.top }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   const showToast = use(ShowToastContext);
   return (
     <Row
       isSpread
       role="status"
-      style={[
-        styles.bar,
-        { backgroundColor: colors.selectedSurface, bottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
+      style={[styles.bar, { backgroundColor: colors.selectedSurface }, position]}
     >
       <Text variant="denseMedium" color="surface" style={styles.message}>
         {message}
@@ -47,10 +54,11 @@ function ToastBar({ toast: { message, action } }: { toast: Toast }): ReactNode {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (toast === null) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(
       () => setToast(null),
       toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
@@ -61,7 +69,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ShowToastContext value={setToast}>
       {children}
-      {toast && <ToastBar toast={toast} />}
+      {toast && <ToastBar toast={toast} isKeyboardVisible={isKeyboardVisible} />}
     </ShowToastContext>
   );
 }

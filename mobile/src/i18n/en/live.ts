@@ -7,6 +7,9 @@ export const live = {
   sinceStart: 'since the start',
   next: 'Next',
   start: 'Start session',
+  earlyStartTitle: 'Start this session now?',
+  earlyStartMessage:
+    'It is planned for {{date}}. Starting closes families’ answers and can’t be undone.',
   nextBlock: 'Next block',
   end: 'End',
   notStarted: 'Not started',

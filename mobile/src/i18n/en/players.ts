@@ -16,6 +16,8 @@ export const players = {
   position: 'Position',
   noPosition: 'No position',
   groups: { trial: 'To complete', active: 'Squad', inactive: 'Inactive' },
+  duplicateTitle: 'Already on the roster',
+  duplicateMessage: 'There is already a {{name}}, born {{year}}. Saving adds a second player.',
   inactiveNotice: 'Inactive: left out of counts, teams and emails.',
   reactivate: 'Reactivate player',
   deactivate: {

@@ -28,7 +28,7 @@ export const rosterImport = {
   mappingTitle: 'What each column holds',
   sample: 'For example: {{value}}',
   ignoredColumns: 'Some columns won’t be imported',
-  ignoredColumnsHint: '{{columns}}. You can change that under Columns.',
+  ignoredColumnsHint: '{{columns}}. If Ruckcall has a field for one, choose it under Columns.',
   newPositions: 'Positions to be added',
   deactivatedEmails: 'Deactivated members stay deactivated',
   nameOnlyRows_one: '{{count}} row has only a name, so it may be a title',

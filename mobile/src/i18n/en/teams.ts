@@ -29,6 +29,7 @@ export const teams = {
   playsHere: '{{name}} is on this team',
   publish: 'Publish teams',
   published: 'Teams published. Families can see them.',
+  publishedOffline: 'Saved. Families will see the teams once you have signal.',
   draftHint: 'Draft. Families see the teams once the head coach publishes them.',
   rebuild: 'Rebuild teams',
   share: 'Share teams',
@@ -79,6 +80,7 @@ export const teams = {
   suggestion: {
     title: '{{bib}} has {{count}} of the {{minimum}} it needs',
     move: 'Move {{name}} from {{source}}.',
+    add: 'Add {{name}}, who has arrived and has no team.',
     moveToPosition:
       'Move {{name}} from {{source}}. That fills {{target}}’s open {{position}} position.',
     merge: 'Merge {{source}} into {{target}}.',
@@ -90,7 +92,6 @@ export const teams = {
   },
   equalize: { title: 'These teams are uneven', move: 'Move {{name}} to {{bib}}.' },
   notices: {
-    title: 'Changed by other coaches',
     moved: '{{author}} moved {{name}} to {{bib}}.',
     removed: '{{author}} took {{name}} off their team.',
     more: 'And {{count}} more.',

@@ -25,6 +25,7 @@ export const tours = {
   card: {
     toReview_one: '{{count}} receipt to review',
     toReview_other: '{{count}} receipts to review',
+    receiptRejected: 'Receipt rejected',
     answerNeeded: 'Answer needed',
     documentNeeded: '{{document}} needed',
     raised: '{{raised}} of {{target}} raised',

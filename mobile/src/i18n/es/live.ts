@@ -9,6 +9,9 @@ export const live: typeof english = {
   sinceStart: 'desde el inicio',
   next: 'Sigue',
   start: 'Empezar entrenamiento',
+  earlyStartTitle: '¿Empezar este entrenamiento ahora?',
+  earlyStartMessage:
+    'Está previsto para el {{date}}. Al empezar se cierran las respuestas y no se puede deshacer.',
   nextBlock: 'Siguiente',
   end: 'Terminar',
   notStarted: 'Sin empezar',

@@ -18,6 +18,8 @@ export const players: typeof english = {
   position: 'Puesto',
   noPosition: 'Sin puesto',
   groups: { trial: 'Por completar', active: 'Plantel', inactive: 'Inactivos' },
+  duplicateTitle: 'Ya está en el plantel',
+  duplicateMessage: 'Ya existe {{name}}, de {{year}}. Si guardas, se agrega otro jugador.',
   inactiveNotice: 'Inactivo: no cuenta para respuestas, equipos ni correos.',
   reactivate: 'Reactivar jugador',
   deactivate: {

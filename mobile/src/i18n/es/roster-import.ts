@@ -30,7 +30,7 @@ export const rosterImport: typeof english = {
   mappingTitle: 'Qué tiene cada columna',
   sample: 'Por ejemplo: {{value}}',
   ignoredColumns: 'Algunas columnas no se importan',
-  ignoredColumnsHint: '{{columns}}. Puedes cambiarlo en Columnas.',
+  ignoredColumnsHint: '{{columns}}. Si Ruckcall tiene un campo para alguna, elígelo en Columnas.',
   newPositions: 'Puestos que se agregarán',
   deactivatedEmails: 'Los miembros desactivados siguen así',
   nameOnlyRows_one: '{{count}} fila solo tiene un nombre: puede ser un título',

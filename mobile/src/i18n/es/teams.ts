@@ -31,6 +31,7 @@ export const teams: typeof english = {
   playsHere: '{{name}} está en este equipo',
   publish: 'Publicar equipos',
   published: 'Equipos publicados. Las familias ya pueden verlos.',
+  publishedOffline: 'Guardado. Las familias verán los equipos cuando tengas conexión.',
   draftHint: 'Borrador. Las familias verán los equipos cuando se publiquen.',
   rebuild: 'Volver a armar',
   share: 'Compartir',
@@ -81,6 +82,7 @@ export const teams: typeof english = {
   suggestion: {
     title: 'El {{bib}} tiene {{count}} de los {{minimum}} que necesita',
     move: 'Pasa a {{name}} desde el {{source}}.',
+    add: 'Suma a {{name}}, que ya llegó y no tiene equipo.',
     moveToPosition:
       'Pasa a {{name}} desde el {{source}}. Cubre el puesto de {{position}} del {{target}}.',
     merge: 'Une el {{source}} con el {{target}}.',
@@ -92,7 +94,6 @@ export const teams: typeof english = {
   },
   equalize: { title: 'Estos equipos están desparejos', move: 'Pasa a {{name}} al {{bib}}.' },
   notices: {
-    title: 'Cambios de otros entrenadores',
     moved: '{{author}} pasó a {{name}} al {{bib}}.',
     removed: '{{author}} sacó a {{name}} de su equipo.',
     more: 'Y {{count}} más.',

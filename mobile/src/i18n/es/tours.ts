@@ -27,6 +27,7 @@ export const tours: typeof english = {
   card: {
     toReview_one: '{{count}} comprobante por revisar',
     toReview_other: '{{count}} comprobantes por revisar',
+    receiptRejected: 'Comprobante rechazado',
     answerNeeded: 'Falta responder',
     documentNeeded: 'Falta: {{document}}',
     raised: '{{raised}} de {{target}} recaudados',

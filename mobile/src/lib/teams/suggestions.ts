@@ -1,8 +1,8 @@
 import type { Division } from '@/api/schema';
-import { sortBy, sumBy } from '@/lib/collections';
+import { findById, sortBy, sumBy } from '@/lib/collections';
 
 import type { TeamMutation } from './assignments';
-import { type BoardPlayer, type BoardTeam, buildMove } from './board';
+import { type Board, type BoardPlayer, type BoardTeam, buildMove } from './board';
 import { countPosition, getLevelGapAfterMove } from './placement';
 
 type SuggestionSettings = Pick<
@@ -18,6 +18,7 @@ export type Fix =
       player: BoardPlayer;
       filledPosition: string | null;
     }
+  | { kind: 'add'; target: BoardTeam; player: BoardPlayer }
   | { kind: 'merge'; source: BoardTeam; target: BoardTeam };
 
 export interface Suggestion {
@@ -47,6 +48,20 @@ function isDismissed(team: BoardTeam, dismissal: Dismissal | undefined): boolean
     buildDismissal(team).absentPlayerIds.every((playerId) =>
       dismissal.absentPlayerIds.includes(playerId),
     )
+  );
+}
+
+/** Drops the dismissals that no longer hold, and raises the others to the current arrived count. */
+export function refreshDismissals(
+  teams: readonly BoardTeam[],
+  dismissalByTeamId: Readonly<Record<string, Dismissal>>,
+): Record<string, Dismissal> {
+  return Object.fromEntries(
+    Object.entries(dismissalByTeamId).flatMap(([teamId, dismissal]) => {
+      const team = findById(teams, teamId);
+      if (team === undefined) return [[teamId, dismissal]];
+      return isDismissed(team, dismissal) ? [[teamId, buildDismissal(team)]] : [];
+    }),
   );
 }
 
@@ -89,7 +104,7 @@ function findMerge(teams: readonly BoardTeam[], minimum: number): Fix | null {
 
 /** Returns the fixes for the smallest team below the minimum that has not been dismissed. */
 export function findSuggestion(
-  teams: readonly BoardTeam[],
+  { teams, unassignedPlayers }: Board,
   division: SuggestionSettings,
   dismissalByTeamId: Readonly<Record<string, Dismissal>>,
 ): Suggestion | null {
@@ -98,6 +113,8 @@ export function findSuggestion(
     (candidate) => candidate.isShort && !isDismissed(candidate, dismissalByTeamId[candidate.id]),
   );
   if (team === undefined) return null;
+  const walkUp = unassignedPlayers.find((player) => player.state === 'arrived');
+  if (walkUp !== undefined) return { team, fixes: [{ kind: 'add', target: team, player: walkUp }] };
   const fixes = [
     findMove(teams, team, division),
     findMerge(teams, division.minPlayersPerTeam),
@@ -106,9 +123,13 @@ export function findSuggestion(
 }
 
 export function buildFixMutation(sessionId: string, fix: Fix): TeamMutation {
-  const { source, target } = fix;
   if (fix.kind === 'merge') {
-    return { kind: 'merge_teams', sessionId, sourceTeamId: source.id, targetTeamId: target.id };
+    return {
+      kind: 'merge_teams',
+      sessionId,
+      sourceTeamId: fix.source.id,
+      targetTeamId: fix.target.id,
+    };
   }
-  return { kind: 'move_players', sessionId, moves: [buildMove(fix.player, target.id)] };
+  return { kind: 'move_players', sessionId, moves: [buildMove(fix.player, fix.target.id)] };
 }

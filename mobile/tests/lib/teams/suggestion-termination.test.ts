@@ -37,7 +37,7 @@ describe('applying suggestions repeatedly', () => {
           const maxStepCount = roster.players.length + initialSession.teams.length;
           let session = initialSession;
           const getSuggestion = () =>
-            findSuggestion(buildBoard(session, roster).teams, roster.division, {});
+            findSuggestion(buildBoard(session, roster), roster.division, {});
 
           for (let stepIndex = 0; stepIndex < maxStepCount; stepIndex += 1) {
             const suggestion = getSuggestion();

@@ -1,4 +1,4 @@
-import { buildDismissal, findSuggestion } from '@/lib/teams/suggestions';
+import { buildDismissal, findSuggestion, refreshDismissals } from '@/lib/teams/suggestions';
 import {
   buildDivision,
   buildLineupBoard,
@@ -9,7 +9,7 @@ import {
 
 function getSuggestion(lineup: Lineup, division = {}, dismissalByTeamId = {}) {
   return findSuggestion(
-    buildLineupBoard(lineup, division).teams,
+    buildLineupBoard(lineup, division),
     buildDivision(division),
     dismissalByTeamId,
   );
@@ -30,6 +30,16 @@ describe('findSuggestion with a minimum of 10', () => {
     expect(suggestion?.fixes).toMatchObject([
       { kind: 'move', source: { name: 'yellow' }, target: { name: 'blue' } },
     ]);
+  });
+
+  it('offers an arrived player without a team before any move', () => {
+    const suggestion = getSuggestion({
+      blue: buildArrivals(8),
+      red: buildArrivals(12),
+      unassigned: [{ name: 'Billy New', state: 'arrived' }],
+    });
+
+    expect(suggestion?.fixes).toMatchObject([{ kind: 'add', player: { name: 'Billy New' } }]);
   });
 
   it('also offers a merge when moves cannot bring every team to the minimum', () => {
@@ -159,5 +169,20 @@ describe('a dismissal made with one player arrived, one absent and one unmarked'
     const lineup = { ...buildLineup(['arrived', 'absent', 'unmarked']), yellow: buildArrivals(9) };
 
     expect(getSuggestion(lineup, {}, { blue: dismissal })?.team.name).toBe('yellow');
+  });
+});
+
+describe('refreshDismissals', () => {
+  it.each([
+    ['raises a dismissal to a higher arrived count', 8, [{ arrivedCount: 8, absentPlayerIds: [] }]],
+    ['drops a dismissal after the arrived count fell', 5, []],
+  ])('%s', (_behavior, arrivedCount, expectedDismissals) => {
+    const { teams } = buildLineupBoard({ blue: buildArrivals(arrivedCount) });
+
+    const dismissals = refreshDismissals(teams, {
+      [teams[0].id]: { arrivedCount: 6, absentPlayerIds: [] },
+    });
+
+    expect(Object.values(dismissals)).toEqual(expectedDismissals);
   });
 });

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateAccount } from '@/api/account';
 import { FormBody } from '@/components/forms/form-body';
-import { FormTextField } from '@/components/forms/form-text-field';
-import { PhoneField } from '@/components/forms/typed-fields';
+import { ProfileFields } from '@/components/settings/profile-fields';
 import { DetailScreen } from '@/components/shell/screens';
 import { Card } from '@/components/ui/card';
 import { LabelledValue } from '@/components/ui/labelled-value';
@@ -31,22 +30,7 @@ export default function ProfileRoute(): ReactNode {
         <Card>
           <SectionHeader title={t('settings.account')} />
           <LabelledValue label={t('auth.email')} value={member?.email ?? ''} />
-          <FormTextField
-            form={form}
-            name="displayName"
-            nextName="phone"
-            label={t('settings.profile.name')}
-            isRequired
-            autoComplete="name"
-            autoCapitalize="words"
-          />
-          <PhoneField
-            form={form}
-            name="phone"
-            label={t('settings.profile.phone')}
-            hint={t('settings.profile.phoneHint')}
-            autoComplete="tel"
-          />
+          <ProfileFields form={form} nameField="displayName" phoneField="phone" />
         </Card>
       </FormBody>
     </DetailScreen>

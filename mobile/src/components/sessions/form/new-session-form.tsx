@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormBody } from '@/components/forms/form-body';
 import { Caption } from '@/components/ui/text';
+import { useConfirmPastDate } from '@/hooks/use-confirm-past-date';
 import { useDeviceServices } from '@/hooks/use-device-services';
 import { useTrainingSessions } from '@/hooks/use-division-data';
 import { useMemberSession } from '@/hooks/use-member-session';
@@ -24,6 +25,7 @@ export function NewSessionForm(): ReactNode {
   const { t } = useTranslation();
   const { generateUuid } = useDeviceServices();
   const memberSession = useMemberSession();
+  const confirmPastDate = useConfirmPastDate();
   const lastSession = sortByStart(
     useTrainingSessions().filter(({ status }) => status !== 'cancelled'),
   ).at(-1);
@@ -35,7 +37,8 @@ export function NewSessionForm(): ReactNode {
     compute: (values) => listStarts(values).length,
   });
 
-  function createSessions(values: SessionValues): Promise<void> {
+  async function createSessions(values: SessionValues): Promise<unknown> {
+    if (!(await confirmPastDate(values.startsAt))) return false;
     const { location, blocks } = parseSessionValues(values);
     const sessions = listStarts(values).map((startsAt) => ({
       id: generateUuid(),

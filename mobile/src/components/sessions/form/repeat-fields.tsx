@@ -14,7 +14,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { toggleItem } from '@/lib/collections';
 import { MAX_SERIES_LENGTH } from '@/lib/series';
 
-import { getRepeatDefaults, listStarts, type SessionValues } from './session-values';
+import { listStarts, type SessionValues } from './session-values';
 
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
@@ -39,20 +39,13 @@ export function RepeatFields({ form }: { form: UseFormReturn<SessionValues> }): 
     rules: { validate: validateSeriesLength },
   });
 
-  function setIsWeekly(value: boolean): void {
-    const defaults = getRepeatDefaults(form.getValues('startsAt'));
-    form.setValue('weekdays', defaults.weekdays);
-    form.setValue('lastDay', defaults.lastDay);
-    isWeekly.onChange(value);
-  }
-
   return (
     <Card gap="xs" style={styles.card}>
       <SwitchRow
         title={t('sessions.repeat.title')}
         subtitle={t('sessions.repeat.subtitle')}
         value={isWeekly.value}
-        onChange={setIsWeekly}
+        onChange={isWeekly.onChange}
       />
       {isWeekly.value && (
         <Column style={styles.options}>
@@ -69,7 +62,10 @@ export function RepeatFields({ form }: { form: UseFormReturn<SessionValues> }): 
                   label={formatShortWeekday(date)}
                   tone={isChecked ? 'primary' : 'neutral'}
                   isSmall
-                  onPress={() => weekdays.onChange(toggleItem(weekdays.value, weekday))}
+                  onPress={() => {
+                    weekdays.onChange(toggleItem(weekdays.value, weekday));
+                    weekdays.onBlur();
+                  }}
                   style={styles.weekday}
                 />
               );
@@ -80,7 +76,10 @@ export function RepeatFields({ form }: { form: UseFormReturn<SessionValues> }): 
             label={t('sessions.repeat.until')}
             error={lastDay.fieldState.error?.message}
             value={lastDay.field.value}
-            onChange={lastDay.field.onChange}
+            onChange={(day) => {
+              lastDay.field.onChange(day);
+              lastDay.field.onBlur();
+            }}
           />
         </Column>
       )}

@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { useNow } from '@/hooks/use-now';
 import { combineDayAndTime } from '@/lib/series';
 
-import type { SessionValues } from './session-values';
+import { getRepeatDefaults, type SessionValues } from './session-values';
 
 export function ScheduleFields({ form }: { form: UseFormReturn<SessionValues> }): ReactNode {
   const { t } = useTranslation();
@@ -18,6 +18,15 @@ export function ScheduleFields({ form }: { form: UseFormReturn<SessionValues> })
     control: form.control,
     name: 'startsAt',
   }).field;
+
+  /** A weekly series follows its first day, except in the fields that the user has set. */
+  function changeDay(day: Date): void {
+    const { weekdays, lastDay } = getRepeatDefaults(day);
+    if (!form.getFieldState('weekdays').isTouched) form.setValue('weekdays', weekdays);
+    if (!form.getFieldState('lastDay').isTouched) form.setValue('lastDay', lastDay);
+    onChange(combineDayAndTime(day, startsAt));
+  }
+
   return (
     <Card>
       <SectionHeader title={t('sessions.form.schedule')} />
@@ -25,7 +34,7 @@ export function ScheduleFields({ form }: { form: UseFormReturn<SessionValues> })
         mode="date"
         label={t('sessions.form.date')}
         value={startsAt}
-        onChange={(day) => onChange(combineDayAndTime(day, startsAt))}
+        onChange={changeDay}
       />
       <DateTimeField
         mode="time"

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
 import { CONTROL_HEIGHT } from '@/constants/theme';
 import { useRole } from '@/hooks/use-division-data';
+import { useIsOffline } from '@/hooks/use-member-session';
 import { useShareTeams } from '@/hooks/use-share-teams';
 import { useSubmitMutations } from '@/hooks/use-submit-mutations';
 import type { TeamEditor } from '@/hooks/use-team-editor';
@@ -34,12 +35,13 @@ export function BoardFooter({
   const { t } = useTranslation();
   const canManage = isManager(useRole());
   const submitMutations = useSubmitMutations();
+  const isOffline = useIsOffline();
   const showToast = useShowToast();
   const shareTeams = useShareTeams();
 
   async function publishTeams(): Promise<void> {
     if (await submitMutations(buildPublishMutation(session)))
-      showToast({ message: t('teams.published') });
+      showToast({ message: t(isOffline ? 'teams.publishedOffline' : 'teams.published') });
   }
 
   return (
@@ -65,6 +67,7 @@ export function BoardFooter({
         {session.teamsPublished && (
           <Button
             label={t('teams.share')}
+            doubleTapKey={session.id}
             icon="share-outline"
             tone="success"
             fillsRow
@@ -72,7 +75,12 @@ export function BoardFooter({
           />
         )}
         {!session.teamsPublished && canManage && (
-          <Button label={t('teams.publish')} fillsRow onPress={() => void publishTeams()} />
+          <Button
+            label={t('teams.publish')}
+            doubleTapKey={teams[0]?.id}
+            fillsRow
+            onPress={() => void publishTeams()}
+          />
         )}
         {!session.teamsPublished && !canManage && <Caption>{t('teams.draftHint')}</Caption>}
       </Row>

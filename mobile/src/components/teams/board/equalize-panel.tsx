@@ -11,7 +11,7 @@ import { ProposalPanel } from './proposal-panel';
 import type { BoardPanelProps } from './suggestion-panel';
 
 /** Offers the fewest moves that even out repeated teams, whose groupings win over the size rule. */
-export function EqualizePanel({ sessionId, teams, editor }: BoardPanelProps): ReactNode {
+export function EqualizePanel({ sessionId, board: { teams }, editor }: BoardPanelProps): ReactNode {
   const { t } = useTranslation();
   const memberSession = useMemberSession();
   const { players } = useRoster();

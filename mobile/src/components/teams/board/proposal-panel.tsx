@@ -28,7 +28,14 @@ export function ProposalPanel({
       {children}
       <Row>
         <Button label={t('common.dismiss')} tone="surface" fillsRow onPress={onDismiss} />
-        {onApply && <Button label={t('teams.suggestion.apply')} fillsRow onPress={onApply} />}
+        {onApply && (
+          <Button
+            label={t('teams.suggestion.apply')}
+            fillsRow
+            doubleTapKey={title + message}
+            onPress={onApply}
+          />
+        )}
       </Row>
     </Notice>
   );

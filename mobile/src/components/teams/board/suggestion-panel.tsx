@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionCard } from '@/components/ui/option-card';
@@ -6,12 +6,13 @@ import { useRole, useRoster } from '@/hooks/use-division-data';
 import { useMemberSession, useSyncState } from '@/hooks/use-member-session';
 import type { TeamEditor } from '@/hooks/use-team-editor';
 import { isManager } from '@/lib/roles';
-import type { BoardTeam } from '@/lib/teams/board';
+import type { Board } from '@/lib/teams/board';
 import {
   buildDismissal,
   buildFixMutation,
   findSuggestion,
   type Fix,
+  refreshDismissals,
 } from '@/lib/teams/suggestions';
 import { updateBoardNotices } from '@/sync/board-notices';
 
@@ -19,28 +20,36 @@ import { ProposalPanel } from './proposal-panel';
 
 export interface BoardPanelProps {
   sessionId: string;
-  teams: readonly BoardTeam[];
+  board: Board;
   editor: TeamEditor;
 }
 
-export function SuggestionPanel({ sessionId, teams, editor }: BoardPanelProps): ReactNode {
+export function SuggestionPanel({ sessionId, board, editor }: BoardPanelProps): ReactNode {
   const { t } = useTranslation();
   const memberSession = useMemberSession();
   const role = useRole();
   const { division } = useRoster();
   const dismissalByTeamId = useSyncState((state) => state.boardNotices.dismissalByTeamId);
   const [chosenKind, setChosenKind] = useState<Fix['kind']>('move');
-  const suggestion = findSuggestion(teams, division, dismissalByTeamId);
+  const suggestion = findSuggestion(board, division, dismissalByTeamId);
   const chosenFix =
     suggestion?.fixes.find((fix) => fix.kind === chosenKind) ?? suggestion?.fixes[0];
+
+  useEffect(() => {
+    const refreshedDismissals = refreshDismissals(board.teams, dismissalByTeamId);
+    if (JSON.stringify(refreshedDismissals) === JSON.stringify(dismissalByTeamId)) return;
+    updateBoardNotices(memberSession, () => ({ dismissalByTeamId: refreshedDismissals }));
+  }, [board.teams, dismissalByTeamId, memberSession]);
+
   if (!suggestion || !chosenFix) return null;
 
   const { team, fixes } = suggestion;
   const bib = t(`teams.bibs.${team.name}`);
   const hasChoice = fixes.length > 1 && isManager(role);
-  const canApply = chosenFix.kind === 'move' || isManager(role);
+  const canApply = chosenFix.kind !== 'merge' || isManager(role);
 
   function describeFix(fix: Fix): string {
+    if (fix.kind === 'add') return t('teams.suggestion.add', { name: fix.player.name });
     const bibs = {
       source: t(`teams.bibs.${fix.source.name}`),
       target: t(`teams.bibs.${fix.target.name}`),
@@ -81,7 +90,7 @@ export function SuggestionPanel({ sessionId, teams, editor }: BoardPanelProps): 
         fixes.map((fix) => (
           <OptionCard
             key={fix.kind}
-            title={t(`teams.suggestion.options.${fix.kind}`)}
+            title={t(`teams.suggestion.options.${fix.kind === 'merge' ? 'merge' : 'move'}`)}
             subtitle={describeFix(fix)}
             isSelected={fix === chosenFix}
             onPress={() => setChosenKind(fix.kind)}

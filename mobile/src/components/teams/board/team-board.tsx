@@ -51,9 +51,9 @@ export function TeamBoard({ session, editor, onOpenBuilder }: TeamBoardProps): R
       >
         {isOpen(session) && (
           <>
-            <MoveNotices sessionId={session.id} />
-            <SuggestionPanel sessionId={session.id} teams={teams} editor={editor} />
-            <EqualizePanel sessionId={session.id} teams={teams} editor={editor} />
+            <MoveNotices session={session} />
+            <SuggestionPanel sessionId={session.id} board={board} editor={editor} />
+            <EqualizePanel sessionId={session.id} board={board} editor={editor} />
           </>
         )}
         {isEditable && (

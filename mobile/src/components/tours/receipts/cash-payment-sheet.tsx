@@ -32,6 +32,7 @@ export function CashPaymentSheet({
   return (
     <FormSheet
       form={form}
+      initialFieldName="amount"
       title={t('tours.receipts.cashPayment')}
       subtitle={player.name}
       submitLabel={t('tours.receipts.recordPayment')}
@@ -43,7 +44,6 @@ export function CashPaymentSheet({
         name="amount"
         label={t('tours.receipts.amount')}
         currency={tour.currency}
-        autoFocus
       />
     </FormSheet>
   );

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Receipt, ReceiptStatus } from '@/api/schema';
+import type { Receipt, Tour } from '@/api/schema';
 import { useReviewReceipt } from '@/api/tours';
 import { OfflineHint } from '@/components/forms/submit-button';
 import { Button } from '@/components/ui/button';
@@ -12,24 +12,36 @@ import { useMemberId, useRole } from '@/hooks/use-division-data';
 import { useShowError } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-member-session';
 import { useSubmitMutations } from '@/hooks/use-submit-mutations';
+import { useShowToast } from '@/hooks/use-toast';
 import { isManager } from '@/lib/roles';
+import { joinDetails } from '@/lib/text';
 
 import { RejectionSheet } from './rejection-sheet';
 
 interface ReceiptActionsProps {
-  tourId: string;
+  tour: Tour;
   receipt: Receipt;
   description: string;
 }
 
-function ReviewButtons({ receipt, description }: ReceiptActionsProps): ReactNode {
+function ReviewButtons({ tour, receipt, description }: ReceiptActionsProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const reviewReceipt = useReviewReceipt(receipt.id);
+  const showToast = useShowToast();
   const showError = useShowError();
   const [isRejecting, setIsRejecting] = useState(false);
-  const setStatus = (status: ReceiptStatus): void =>
-    void reviewReceipt.mutateAsync({ status }).catch(showError);
+  const reopenReview = (): void =>
+    void reviewReceipt.mutateAsync({ status: 'pending' }).catch(showError);
+
+  async function approveReceipt(): Promise<void> {
+    await reviewReceipt.mutateAsync({ status: 'approved' });
+    showToast({
+      message: joinDetails(t('tours.receipts.statuses.approved'), description),
+      action: { label: t('common.undo'), onPress: reopenReview },
+    });
+  }
+
   return (
     <>
       {receipt.status === 'pending' ? (
@@ -46,7 +58,8 @@ function ReviewButtons({ receipt, description }: ReceiptActionsProps): ReactNode
             fillsRow
             isLoading={reviewReceipt.isPending && !isRejecting}
             disabled={isOffline}
-            onPress={() => setStatus('approved')}
+            doubleTapKey={tour.raisedAmount}
+            onPress={() => void approveReceipt().catch(showError)}
           />
         </Row>
       ) : (
@@ -54,7 +67,7 @@ function ReviewButtons({ receipt, description }: ReceiptActionsProps): ReactNode
           label={t('tours.receipts.reopen')}
           icon="refresh"
           disabled={isOffline || reviewReceipt.isPending}
-          onPress={() => setStatus('pending')}
+          onPress={reopenReview}
         />
       )}
       <OfflineHint />
@@ -69,7 +82,7 @@ function ReviewButtons({ receipt, description }: ReceiptActionsProps): ReactNode
   );
 }
 
-function WithdrawButton({ tourId, receipt }: ReceiptActionsProps): ReactNode {
+function WithdrawButton({ tour, receipt }: ReceiptActionsProps): ReactNode {
   const { t } = useTranslation();
   const confirmAction = useConfirm();
   const submitMutations = useSubmitMutations();
@@ -81,7 +94,7 @@ function WithdrawButton({ tourId, receipt }: ReceiptActionsProps): ReactNode {
       confirmLabel: t('tours.receipts.withdraw'),
     });
     if (isConfirmed)
-      await submitMutations({ kind: 'withdraw_receipt', tourId, receiptId: receipt.id });
+      await submitMutations({ kind: 'withdraw_receipt', tourId: tour.id, receiptId: receipt.id });
   }
 
   return (

@@ -86,11 +86,7 @@ export function ReceiptItem({ tour, receipt, playerName }: ReceiptItemProps): Re
           {t('tours.receipts.reason', { reason: receipt.reason })}
         </Caption>
       )}
-      <ReceiptActions
-        tourId={tour.id}
-        receipt={receipt}
-        description={joinDetails(playerName, amount)}
-      />
+      <ReceiptActions tour={tour} receipt={receipt} description={joinDetails(playerName, amount)} />
     </Column>
   );
 }

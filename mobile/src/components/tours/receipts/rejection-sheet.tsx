@@ -18,6 +18,7 @@ export function RejectionSheet({ description, onReject, onClose }: RejectionShee
   return (
     <FormSheet
       form={form}
+      initialFieldName="reason"
       title={title}
       subtitle={description}
       submitLabel={title}
@@ -33,7 +34,6 @@ export function RejectionSheet({ description, onReject, onClose }: RejectionShee
         hint={t('tours.receipts.reasonHint')}
         isRequired
         multiline
-        autoFocus
       />
     </FormSheet>
   );

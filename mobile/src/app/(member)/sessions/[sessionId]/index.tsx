@@ -6,19 +6,14 @@ import { SessionGate } from '@/components/sessions/session-gate';
 
 export default function SessionRoute(): ReactNode {
   const router = useRouter();
-  const { sessionId, tab, sheet } = useLocalSearchParams<{
-    sessionId: string;
-    tab?: string;
-    sheet?: string;
-  }>();
+  const { sessionId, tab } = useLocalSearchParams<{ sessionId: string; tab?: string }>();
   return (
     <SessionGate sessionId={sessionId}>
       <SessionDetail
         key={sessionId}
         sessionId={sessionId}
         tab={SESSION_TABS.find((name) => name === tab) ?? 'responses'}
-        opensBuilder={sheet === 'builder'}
-        onTabChange={(nextTab) => router.setParams({ tab: nextTab, sheet: undefined })}
+        onTabChange={(nextTab) => router.setParams({ tab: nextTab })}
       />
     </SessionGate>
   );
