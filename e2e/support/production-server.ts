@@ -6,10 +6,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { ROOT_DIRECTORY } from './environment';
 import type { SmtpServer } from './smtp-server';
 
-const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
-const VENV_BIN_DIRECTORY = path.join(REPOSITORY_ROOT, 'services/api/.venv/bin');
+const VENV_BIN_DIRECTORY = path.join(ROOT_DIRECTORY, 'services/api/.venv/bin');
 const READY_MESSAGE = 'Uvicorn running on';
 
 const CREATE_DATABASE_SCRIPT = `
@@ -45,7 +45,7 @@ async function runVenvProgram(
   const { stdout } = await promisify(execFile)(
     path.join(VENV_BIN_DIRECTORY, program),
     programArguments,
-    { cwd: REPOSITORY_ROOT, env: environment },
+    { cwd: ROOT_DIRECTORY, env: environment },
   );
   return stdout.trim();
 }

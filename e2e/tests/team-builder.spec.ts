@@ -84,16 +84,18 @@ test('repeat mode restores the groupings of a session beyond the cache, minus ab
   await phone.getByRole('radio', { name: 'played' }).nth(5).click();
   await getButton(phone, 'Generate teams').click();
 
-  const teams = await readTeams(phone, ['Blue', 'Red', 'Yellow']);
-  const returningNames = teams.map((team) =>
-    team
-      .map(({ name }) => name)
-      .filter((name) => pastTeams.flat().includes(name))
-      .sort(),
-  );
-  expect(returningNames).toEqual(
-    pastTeams.map((names) => names.filter((name) => confirmedNames.includes(name)).sort()),
-  );
+  await expect(async () => {
+    const teams = await readTeams(phone, ['Blue', 'Red', 'Yellow']);
+    const returningNames = teams.map((team) =>
+      team
+        .map(({ name }) => name)
+        .filter((name) => pastTeams.flat().includes(name))
+        .sort(),
+    );
+    expect(returningNames).toEqual(
+      pastTeams.map((names) => names.filter((name) => confirmedNames.includes(name)).sort()),
+    );
+  }).toPass();
 });
 
 test('regenerating keeps attendance and coaches', async ({ openPhone }) => {
@@ -136,4 +138,18 @@ test('Publish is briefly disabled when it appears under the finger that generate
   await getButton(phone, 'Generate teams').click();
 
   await expect(getButton(phone, 'Publish teams')).toBeDisabled();
+});
+
+test('publishing rebuilt teams disables Undo', async ({ openPhone }) => {
+  const phone = await openPhone((await seedDivision()).headCoach);
+  await getButton(phone, 'Build teams').click();
+  await getButton(phone, 'Generate teams').click();
+  await getButton(phone, 'Rebuild teams').click();
+  await getButton(phone, 'Generate teams').click();
+  await confirmDialog(phone, 'Replace teams');
+  await expect(getButton(phone, 'Undo')).toBeEnabled();
+
+  await getButton(phone, 'Publish teams').click();
+
+  await expect(getButton(phone, 'Undo')).toBeDisabled();
 });

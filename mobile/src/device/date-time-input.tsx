@@ -8,7 +8,7 @@ import { DateTimeSheet } from './date-time-sheet';
 import type { DateTimeInputProps } from './device-services';
 
 export function DateTimeInput(props: DateTimeInputProps): ReactNode {
-  const { mode, label, value, displayText, colorScheme, minimumDate, onChange } = props;
+  const { mode, label, value, displayText, colorScheme, onChange } = props;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openPicker(): void {
@@ -17,7 +17,6 @@ export function DateTimeInput(props: DateTimeInputProps): ReactNode {
       DateTimePickerAndroid.open({
         mode,
         value,
-        minimumDate,
         onValueChange: (_event, date) => onChange(date),
       });
     } else {

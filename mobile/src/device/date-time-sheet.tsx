@@ -22,7 +22,6 @@ export function DateTimeSheet({
   value,
   locale,
   colorScheme,
-  minimumDate,
   isOpen,
   onChange,
   onClose,
@@ -53,8 +52,6 @@ export function DateTimeSheet({
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
           value={value}
-          // Android's time dialog has no minimum, so neither platform applies one to a time.
-          minimumDate={mode === 'date' ? minimumDate : undefined}
           locale={locale}
           themeVariant={colorScheme}
           accentColor={colors.primary}

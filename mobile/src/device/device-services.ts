@@ -43,7 +43,6 @@ export interface DateTimeInputProps {
   /** A BCP 47 tag. */
   locale: string;
   colorScheme: 'light' | 'dark';
-  minimumDate?: Date;
   onChange: (value: Date) => void;
 }
 

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { findRunningBlock, getBlockEndMs } from '@/lib/block-timing';
-import { sortByStart } from '@/lib/training-sessions';
+import { findRunningBlock, getBlockEndMs, receivesBlockAlarm } from '@/lib/block-timing';
+import { findLiveSession } from '@/lib/training-sessions';
 import { getServerOffsetMs } from '@/sync/clock';
 import { runBestEffort } from '@/sync/retry';
 import type { DivisionData } from '@/sync/state';
@@ -19,28 +19,11 @@ interface BlockAlarm {
   endMs: number;
 }
 
-/** The head coach and the timekeeper get the alarm. In a division with no head coach, admins do. */
-export function receivesBlockAlarm(
-  { roster }: DivisionData,
-  timekeeperId: string | null,
-  memberId: string,
-): boolean {
-  const activeMembers = roster.members.filter((member) => member.status === 'active');
-  const leadRole = activeMembers.some((member) => member.role === 'head_coach')
-    ? 'head_coach'
-    : 'admin';
-  return (
-    timekeeperId === memberId ||
-    activeMembers.some(({ id, role }) => id === memberId && role === leadRole)
-  );
-}
-
 function selectBlockAlarm(data: DivisionData, memberId: string): BlockAlarm | null {
-  const session = sortByStart(data.trainingSessions.filter(({ status }) => status === 'live')).at(
-    -1,
-  );
+  const session = findLiveSession(data.trainingSessions);
   const block = session && findRunningBlock(session);
-  if (!session || !block || !receivesBlockAlarm(data, session.timekeeperId, memberId)) return null;
+  if (!session || !block || !receivesBlockAlarm(data.roster, session.timekeeperId, memberId))
+    return null;
   return { sessionId: session.id, title: block.title, endMs: getBlockEndMs(block) };
 }
 

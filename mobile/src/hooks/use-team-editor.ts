@@ -9,7 +9,8 @@ import { useMemberSession } from './use-member-session';
 import { useSubmitMutations } from './use-submit-mutations';
 
 export interface TeamEditor {
-  applyChange: (mutation: TeamMutation) => void;
+  /** Resolves to whether the phone stored `mutation`. */
+  applyChange: (mutation: TeamMutation) => Promise<boolean>;
   movePlayers: (moves: PlayerMove[]) => void;
   /** False when there is no change, or another member has since changed the same players. */
   canUndo: boolean;
@@ -23,10 +24,11 @@ export function useTeamEditor(session: TrainingSession): TeamEditor {
   const [undoMutations, setUndoMutations] = useState<TeamMutation[]>([]);
   const [firstUndoMutation] = undoMutations;
 
-  function applyChange(mutation: TeamMutation): void {
-    void submitMutations(mutation);
+  function applyChange(mutation: TeamMutation): Promise<boolean> {
+    const submission = submitMutations(mutation);
     const { teams } = selectTrainingSession(selectDivisionData(store.getState()), session.id);
     setUndoMutations(buildUndoMutations(mutation, session, teams));
+    return submission;
   }
 
   function undoChange(): void {
@@ -36,7 +38,8 @@ export function useTeamEditor(session: TrainingSession): TeamEditor {
 
   return {
     applyChange,
-    movePlayers: (moves) => applyChange({ kind: 'move_players', sessionId: session.id, moves }),
+    movePlayers: (moves) =>
+      void applyChange({ kind: 'move_players', sessionId: session.id, moves }),
     canUndo:
       firstUndoMutation !== undefined && meetsPreconditions(firstUndoMutation, session.teams),
     undoChange,

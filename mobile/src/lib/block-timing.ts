@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { secondsInMinute } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
-import type { Block, TrainingSession } from '@/api/schema';
+import type { Block, Roster, TrainingSession } from '@/api/schema';
 
 export type RunningBlock = Block & { startedAt: string };
 
@@ -42,6 +42,22 @@ export function getBlockTiming(block: RunningBlock, nowMs: number): BlockTiming 
     remainingSeconds: totalSeconds - elapsedSeconds,
     progress: Math.min(1, elapsedSeconds / totalSeconds),
   };
+}
+
+/** The head coach and the timekeeper get the alarm. In a division with no head coach, admins do. */
+export function receivesBlockAlarm(
+  roster: Roster,
+  timekeeperId: string | null,
+  memberId: string,
+): boolean {
+  const activeMembers = roster.members.filter((member) => member.status === 'active');
+  const leadRole = activeMembers.some((member) => member.role === 'head_coach')
+    ? 'head_coach'
+    : 'admin';
+  return (
+    timekeeperId === memberId ||
+    activeMembers.some(({ id, role }) => id === memberId && role === leadRole)
+  );
 }
 
 /** Returns "7:05" for 425 or -425. */

@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Player, Receipt, ReceiptStatus, Tour, TravelDocument } from '@/api/schema';
 
-import { sortBy } from './collections';
+import { groupBy, sortBy } from './collections';
 import { convertToAmount, convertToCents, sumAmounts } from './money';
 import { groupByResponse } from './responses';
 
@@ -68,4 +68,12 @@ export function findDocument(
 
 export function listMissingDocumentKinds(tour: Tour, playerId: string): string[] {
   return tour.documentKinds.filter((kind) => findDocument(tour, playerId, kind) === undefined);
+}
+
+/** Returns whether the last receipt that `memberId` sent for any one player was rejected. */
+export function hasUnreplacedRejection(receipts: readonly Receipt[], memberId: string): boolean {
+  const ownReceipts = receipts.filter((receipt) => receipt.uploadedBy === memberId);
+  return [...groupBy(ownReceipts, (receipt) => receipt.playerId).values()].some(
+    (playerReceipts) => playerReceipts.at(-1)?.status === 'rejected',
+  );
 }

@@ -31,6 +31,11 @@ export function isImminent(session: TrainingSession, nowMs: number): boolean {
   return Date.parse(session.startsAt) - nowMs < ARRIVAL_WINDOW_MS;
 }
 
+/** Returns the latest live session: an earlier one was not ended. */
+export function findLiveSession(sessions: readonly TrainingSession[]): TrainingSession | undefined {
+  return sortByStart(sessions.filter(({ status }) => status === 'live')).at(-1);
+}
+
 export function findNextSession(
   sessions: readonly TrainingSession[],
   nowMs: number,
@@ -38,7 +43,7 @@ export function findNextSession(
   const candidates = sortByStart(sessions).filter(
     (session) => isOpen(session) && isUpcoming(session, nowMs),
   );
-  return candidates.find((session) => session.status === 'live') ?? candidates[0];
+  return findLiveSession(candidates) ?? candidates[0];
 }
 
 /** Returns whether the session accepts attendance, team changes and answers from staff. */

@@ -5,7 +5,7 @@ import { removeById } from '@/lib/collections';
 
 import type { NotifierFactory } from './notifier';
 import { enqueueMutations } from './outbox';
-import { RetryingTask } from './retry';
+import { RetryingTask, runBestEffort } from './retry';
 import { openRevisionStream } from './revision-stream';
 import { type SyncStore, updateAndRebuildView, type UploadDraft } from './state';
 import type { Storage } from './storage/storage';
@@ -60,7 +60,9 @@ export class MemberSession implements SyncContext {
     this.signal = this.controller.signal;
     const notifier = createNotifier(this);
     this.syncTask = new RetryingTask(async () => {
+      const previousRoster = store.getState().snapshot?.roster;
       if (await syncOnce(this, notifier)) void this.syncTask.requestRun();
+      if (store.getState().snapshot?.roster !== previousRoster) this.reloadOlderSessions();
     }, this.signal);
     this.uploadTask = new RetryingTask(async () => {
       if (await uploadNextFile(this)) void this.syncNow();
@@ -133,6 +135,12 @@ export class MemberSession implements SyncContext {
       () => void this.syncToAnnouncedRevision(),
       REVISION_DEBOUNCE_MS,
     );
+  }
+
+  /** A full sync response omits the changes to sessions from before the cached window. */
+  private reloadOlderSessions(): void {
+    for (const { id } of this.store.getState().olderSessions)
+      runBestEffort(this.loadOlderSession(id));
   }
 
   private async syncToAnnouncedRevision(): Promise<void> {

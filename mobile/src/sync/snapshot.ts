@@ -1,5 +1,6 @@
 import type { SyncResponse, TrainingSession } from '@/api/schema';
 import { findById, indexById } from '@/lib/collections';
+import { isStaff } from '@/lib/roles';
 
 import { estimateServerOffsetMs, type RoundTrip } from './clock';
 import type { Snapshot } from './state';
@@ -51,11 +52,13 @@ export function mergeSyncResponse(
   };
 }
 
-/** A full response drops the older sessions, since their visibility may have changed. */
+/** A full response drops a family's older sessions, since their visibility may have changed. */
 export function mergeOlderSessions(
   olderSessions: readonly TrainingSession[],
   response: SyncResponse,
+  memberId: string,
 ): TrainingSession[] {
-  if (response.roster !== null) return [];
+  const role = response.roster && findById(response.roster.members, memberId)?.role;
+  if (role && !isStaff(role)) return [];
   return olderSessions.map((session) => findById(response.trainingSessions, session.id) ?? session);
 }

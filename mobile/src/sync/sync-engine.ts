@@ -94,7 +94,7 @@ async function storeExchange(
   updateAndRebuildView(context.store, (state) => ({
     snapshot,
     olderSessions: syncResponse
-      ? mergeOlderSessions(state.olderSessions, syncResponse)
+      ? mergeOlderSessions(state.olderSessions, syncResponse, state.memberId)
       : state.olderSessions,
     outbox: applyFailures(removeById(state.outbox, ...appliedIds), failures),
     syncFailure: null,

@@ -2,6 +2,7 @@ import {
   getDepartureDate,
   getTourProgress,
   groupByDeparture,
+  hasUnreplacedRejection,
   listMissingDocumentKinds,
 } from '@/lib/tours';
 
@@ -74,5 +75,21 @@ describe('listMissingDocumentKinds', () => {
     ['ben', ['Passport', 'Consent']],
   ])('finds that %s lacks %j', (playerId, kinds) => {
     expect(listMissingDocumentKinds(tour, playerId)).toEqual(kinds);
+  });
+});
+
+describe('hasUnreplacedRejection', () => {
+  const rejectedReceipt = buildReceipt({ playerId: 'ana', status: 'rejected' });
+
+  it('is false after a new receipt for the same player', () => {
+    const receipts = [rejectedReceipt, buildReceipt({ playerId: 'ana' })];
+
+    expect(hasUnreplacedRejection(receipts, 'parent')).toBe(false);
+  });
+
+  it('stays true after a receipt for a sibling', () => {
+    const receipts = [rejectedReceipt, buildReceipt({ playerId: 'ben' })];
+
+    expect(hasUnreplacedRejection(receipts, 'parent')).toBe(true);
   });
 });

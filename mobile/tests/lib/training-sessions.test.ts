@@ -36,6 +36,14 @@ describe('findNextSession', () => {
       liveSession,
     );
   });
+
+  it('prefers the later of two live sessions', () => {
+    const [morning, afternoon] = ['2027-01-16T10:00', '2027-01-16T14:00'].map((startsAt) =>
+      buildSession({ startsAt, status: 'live' }),
+    );
+
+    expect(findNextSession([morning, afternoon], Date.parse('2027-01-16T14:10'))).toBe(afternoon);
+  });
 });
 
 describe('isUpcoming', () => {

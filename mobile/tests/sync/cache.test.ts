@@ -89,6 +89,18 @@ describe('visibility', () => {
 
     expect(phone.state.view.trainingSessions).toMatchObject([{ id: 'session-1' }]);
   });
+
+  it("reloads a coach's older session after a roster change", async () => {
+    phone.interceptOnce('/sessions/older', () => Response.json(buildSession({ id: 'older' })));
+    await phone.memberSession.loadOlderSession('older');
+    const movedSession = buildSession({ id: 'older', location: 'North pitch' });
+    phone.interceptOnce('/sessions/older', () => Response.json(movedSession));
+    await phone.memberSession.submitMutations([{ kind: 'delete_player', playerId: 'ada' }]);
+
+    await advanceTime(1000);
+
+    expect(phone.state.olderSessions).toEqual([movedSession]);
+  });
 });
 
 describe('health records with no sync', () => {

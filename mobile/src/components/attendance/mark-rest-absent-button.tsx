@@ -34,7 +34,7 @@ export function MarkRestAbsentButton({
     );
   }
 
-  /** Leaves alone a player who has been marked arrived in the meantime. */
+  /** Skips a player who has been marked arrived in the meantime. */
   function undoMarks(): void {
     const { attendance } = selectTrainingSession(
       selectDivisionData(memberSession.store.getState()),

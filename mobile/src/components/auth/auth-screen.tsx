@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 
-/** The brand on the pitch, above a form. The brand gives way to the keyboard. */
+/** The brand on the pitch, above a form. The brand is hidden while the keyboard is visible. */
 export function AuthScreen({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();

@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signInWithMagicToken } from '@/api/auth';
 import { Api } from '@/api/client';
 import { ApiError } from '@/api/errors';
+import type { SignInResponse } from '@/api/schema';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
@@ -27,13 +28,16 @@ export function MagicSignIn({ token }: { token: string }): ReactNode {
   // A link must not replace a sign-in without the user's consent.
   const [needsConsent] = useState(() => runtime.store.getState().memberSession !== null);
   const [isComplete, setIsComplete] = useState(false);
+  // `token` is single-use, so a second attempt reuses the first response.
+  const credentialsRef = useRef<SignInResponse>(null);
 
   const {
     runAction: signIn,
     isRunning,
     error,
   } = useAsyncAction(async () => {
-    const credentials = await signInWithMagicToken(new Api(services), token);
+    credentialsRef.current ??= await signInWithMagicToken(new Api(services), token);
+    const credentials = credentialsRef.current;
     const isSignedIn = await completeSignIn(credentials);
     setIsComplete(isSignedIn);
     if (!isSignedIn || credentials.needsWelcome) return;

@@ -33,13 +33,13 @@ export function FileSourcePicker({
 }): ReactNode {
   const { t } = useTranslation();
   const { pickFile, fileStore, openSystemSettings } = useDeviceServices();
-  const [deniedSource, setDeniedSource] = useState<FileSource | null>(null);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [problem, setProblem] = useState<PickProblem | null>(null);
 
   const { runAction: pickFromSource, error } = useAsyncAction(async (source: FileSource) => {
     setProblem(null);
     const result = await pickFile(source);
-    setDeniedSource(result.status === 'denied' ? source : null);
+    setIsCameraDenied(result.status === 'denied');
     if (result.status !== 'picked') return;
     const { byteCount, headerBytes } = await fileStore.getFileInfo(result.uri);
     const type = detectFileType(headerBytes);
@@ -50,14 +50,10 @@ export function FileSourcePicker({
 
   return (
     <>
-      {deniedSource !== null && (
+      {isCameraDenied && (
         <Notice
           tone="warning"
-          title={
-            deniedSource === 'camera'
-              ? t('tours.files.cameraDenied')
-              : t('tours.files.photosDenied')
-          }
+          title={t('tours.files.cameraDenied')}
           message={t('tours.files.deniedAdvice')}
         >
           <Button

@@ -20,7 +20,7 @@ export function FormBody<Values extends FieldValues>({
 
   useDiscardGuard(isDirty && !isSubmitted);
 
-  // Navigation waits for the render that lifts the guard above.
+  // Navigation waits for the render that disables `useDiscardGuard`.
   const leaveForm = useEffectEvent(onSubmitted ?? goBack);
   useEffect(() => {
     if (isSubmitted) leaveForm();

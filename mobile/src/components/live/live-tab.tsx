@@ -9,9 +9,9 @@ import { NotificationPrompt } from '@/components/settings/notification-prompt';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RefreshableContent } from '@/components/ui/scroll-content';
-import { receivesBlockAlarm } from '@/hooks/use-block-alarm';
 import { useDivisionData, useMemberId, useRole } from '@/hooks/use-division-data';
 import { useMemberSession } from '@/hooks/use-member-session';
+import { receivesBlockAlarm } from '@/lib/block-timing';
 import { canManageSession, isOpen } from '@/lib/training-sessions';
 
 import { BlockPlan } from './block-plan';
@@ -33,7 +33,7 @@ export function LiveTab({ session }: { session: TrainingSession }): ReactNode {
   const memberId = useMemberId();
   const canControl = canManageSession(session, useRole()) && isOpen(session);
   const receivesAlarm = useDivisionData((data) =>
-    receivesBlockAlarm(data, session.timekeeperId, memberId),
+    receivesBlockAlarm(data.roster, session.timekeeperId, memberId),
   );
   const hasBlocks = session.blocks.length > 0;
   return (

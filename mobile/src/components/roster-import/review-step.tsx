@@ -45,12 +45,18 @@ export function ReviewStep({ source, onImported, onChangeSource }: ReviewStepPro
   const getErrorMessage = useErrorMessage();
   const [tab, setTab] = useState<(typeof TABS)[number]>('players');
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const [previousOptions, setPreviousOptions] = useState(DEFAULT_OPTIONS);
   // Kept apart from `options`, so that a confirmation does not upload the file again.
   const [confirmedLinks, setConfirmedLinks] = useState<ImportLinkConfirmation[]>([]);
   const query = useImportPreviewQuery(services, source, options);
   const importRoster = useImportRoster(services, source);
 
-  if (isRefusal(query.error) && options === DEFAULT_OPTIONS) {
+  function changeOptions(changes: Partial<ImportOptions>): void {
+    setPreviousOptions(options);
+    setOptions({ ...options, ...changes });
+  }
+
+  if (isRefusal(query.error)) {
     return (
       <ScrollContent>
         <EmptyState
@@ -58,15 +64,17 @@ export function ReviewStep({ source, onImported, onChangeSource }: ReviewStepPro
           title={t('rosterImport.unreadable')}
           message={getErrorMessage(query.error)}
         >
-          <Button label={t('rosterImport.chooseAnother')} onPress={onChangeSource} />
+          {options === DEFAULT_OPTIONS ? (
+            <Button label={t('rosterImport.chooseAnother')} onPress={onChangeSource} />
+          ) : (
+            <Button label={t('common.undo')} onPress={() => setOptions(previousOptions)} />
+          )}
         </EmptyState>
       </ScrollContent>
     );
   }
 
   const count = countWhere(query.data?.players ?? [], (player) => player.status !== 'unchanged');
-  const changeOptions = (changes: Partial<ImportOptions>): void =>
-    setOptions({ ...options, ...changes });
   return (
     <>
       <HeroBand>

@@ -90,7 +90,7 @@ export function SessionDetail({ sessionId, tab, onTabChange }: SessionDetailProp
           session={session}
           onClose={closeSheet}
           onGenerate={(mutation) => {
-            teamEditor.applyChange(mutation);
+            void teamEditor.applyChange(mutation);
             closeSheet();
             onTabChange('teams');
           }}

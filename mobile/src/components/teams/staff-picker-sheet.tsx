@@ -33,7 +33,7 @@ export function StaffPickerSheet({
     sheetProps.onClose();
   }
 
-  function describeJobs(staffId: string): string {
+  function describeAssignments(staffId: string): string {
     const teams = session.teams.filter((team) => team.coachId === staffId);
     const duties = DUTIES.filter(({ field }) => session[field] === staffId);
     return joinDetails(
@@ -49,7 +49,7 @@ export function StaffPickerSheet({
           <OptionCard
             key={member.id}
             title={getMemberName(member)}
-            subtitle={describeJobs(member.id) || t(`common.roles.${member.role}`)}
+            subtitle={describeAssignments(member.id) || t(`common.roles.${member.role}`)}
             leading={<Avatar name={getMemberName(member)} />}
             isSelected={member.id === memberId}
             onPress={() => selectMember(member.id)}

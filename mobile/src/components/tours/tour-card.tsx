@@ -19,6 +19,7 @@ import {
   filterReceipts,
   getDepartureDate,
   getTourProgress,
+  hasUnreplacedRejection,
   listMissingDocumentKinds,
   listTravelers,
   sumReceipts,
@@ -35,15 +36,12 @@ function TaskChip({
   const { t } = useTranslation();
   const reviewCount = isManager(useRole()) ? filterReceipts(tour.receipts, 'pending').length : 0;
   const memberId = useMemberId();
-  const latestOwnReceipt = tour.receipts
-    .filter((receipt) => receipt.uploadedBy === memberId)
-    .at(-1);
   const [missingKind] = listTravelers(tour, ownChildren).flatMap((child) =>
     listMissingDocumentKinds(tour, child.id),
   );
   if (reviewCount > 0)
     return <Chip label={t('tours.card.toReview', { count: reviewCount })} tone="warning" />;
-  if (latestOwnReceipt?.status === 'rejected')
+  if (hasUnreplacedRejection(tour.receipts, memberId))
     return <Chip label={t('tours.card.receiptRejected')} tone="danger" />;
   if (countResponses(ownChildren, tour.responses).pending > 0)
     return <Chip label={t('tours.card.answerNeeded')} tone="warning" />;

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useIsCompact } from '@/hooks/use-is-compact';
-import { useIsSettling } from '@/hooks/use-is-settling';
+import { useIsInDoubleTapWindow } from '@/hooks/use-is-in-double-tap-window';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -39,14 +39,14 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const isCompact = useIsCompact();
-  const isSettling = useIsSettling(doubleTapKey);
+  const isInDoubleTapWindow = useIsInDoubleTapWindow(doubleTapKey);
   const { background, foreground } = TONES[tone];
   const hasSmallLabel = isSmall || (fillsRow && isCompact);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={disabled === true || isLoading || isSettling}
+      disabled={disabled === true || isLoading || isInDoubleTapWindow}
       {...touchableProps}
       style={[
         styles.button,

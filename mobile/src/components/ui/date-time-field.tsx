@@ -9,8 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { type FieldProps, OutlinedField } from './field';
 import { Icon } from './icon';
 
-type DateTimeFieldProps = FieldProps &
-  Pick<DateTimeInputProps, 'mode' | 'value' | 'minimumDate' | 'onChange'>;
+type DateTimeFieldProps = FieldProps & Pick<DateTimeInputProps, 'mode' | 'value' | 'onChange'>;
 
 export function DateTimeField({
   label,

@@ -14,7 +14,7 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch, since the system's own is too small for a wet thumb. */
+/** The whole row is the switch, since the system's own is below the 44-point touch target. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (

@@ -104,7 +104,6 @@ export const tours = {
     limits: 'A photo or a PDF, up to 10 MB.',
     chooseAnother: 'Choose another',
     cameraDenied: 'Ruckcall can’t use the camera',
-    photosDenied: 'Ruckcall can’t open your photos',
     deniedAdvice: 'Open your phone’s settings and allow it for Ruckcall, or choose a file instead.',
     openSettings: 'Open settings',
     unreadable: 'That file couldn’t be read. Choose another.',

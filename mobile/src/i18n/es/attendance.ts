@@ -23,7 +23,7 @@ export const attendance: typeof english = {
     title: 'Sin jugadores',
     message: 'Pasa jugadores a este equipo desde la pestaña Equipos.',
   },
-  markRestAbsent: 'Marcar al resto ausente',
+  markRestAbsent: 'Marcar al resto como ausente',
   markedAbsent_one: '{{count}} jugador marcado ausente',
   markedAbsent_other: '{{count}} jugadores marcados ausentes',
   hasNoTeam: '{{name}} aún no tiene equipo',

@@ -8,7 +8,7 @@ export const changes: typeof english = {
   waiting: 'Por enviar',
   discardAll: 'Descartar todo',
   lastUpdated: 'Última actualización: {{day}}, {{time}}',
-  unknownPlayer: 'Un jugador',
+  unknownPlayer: '(jugador eliminado)',
   unknownDay: 'un día anterior',
   empty: {
     title: 'Todo enviado',
@@ -41,7 +41,7 @@ export const changes: typeof english = {
     keepRemote: 'Dejar lo de {{author}}',
     useLocal: 'Usar lo mío',
   },
-  answers: { yes: '{{name}} va el {{day}}', no: '{{name}} no va el {{day}}' },
+  answers: { yes: '{{name}} va: {{day}}', no: '{{name}} no va: {{day}}' },
   tourAnswers: { yes: '{{name}} viaja', no: '{{name}} no viaja' },
   marks: {
     arrived: '{{name}}: presente',

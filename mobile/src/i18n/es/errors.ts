@@ -23,7 +23,7 @@ export const errors: typeof english = {
     message: 'Esta pantalla tuvo un problema. Tus cambios siguen guardados en este teléfono.',
   },
   launch: {
-    title: 'Ruckcall no puede iniciar',
+    title: 'Ruckcall no puede iniciarse',
     message:
       'No se abrieron los datos guardados en este teléfono. Comprueba que haya espacio libre e inténtalo de nuevo.',
     reset: 'Borrar los datos del teléfono',

@@ -7,7 +7,7 @@ export const live: typeof english = {
   overtime: 'de más',
   elapsedTime: '{{time}} transcurridos',
   sinceStart: 'desde el inicio',
-  next: 'Sigue',
+  next: 'Próximo',
   start: 'Empezar entrenamiento',
   earlyStartTitle: '¿Empezar este entrenamiento ahora?',
   earlyStartMessage:

@@ -49,7 +49,7 @@ export const members: typeof english = {
     unsent: 'Viene de una importación y todavía no recibió ningún correo.',
     invited: 'La invitación sirve por 7 días. Al reenviarla cambia el enlace.',
     undelivered:
-      'El correo no se pudo entregar. Si la dirección está mal, revócala e invita a la correcta.',
+      'El correo no se pudo entregar. Si la dirección está mal, revoca el acceso y envía otra invitación a la dirección correcta.',
     expired: 'La invitación no se aceptó en 7 días.',
     deactivated: 'No puede ingresar a esta división.',
   },

@@ -8,7 +8,7 @@ export const settings: typeof english = {
   emailLanguageUnchanged:
     'Los correos siguen en el idioma anterior hasta que lo elijas con conexión.',
   appearance: 'Apariencia',
-  appearances: { system: 'Auto', light: 'Clara', dark: 'Oscura' },
+  appearances: { system: 'Sistema', light: 'Clara', dark: 'Oscura' },
   membersHint: 'Invitaciones, roles y familias',
   division: {
     section: 'División',

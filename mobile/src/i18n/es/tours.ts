@@ -108,7 +108,6 @@ export const tours: typeof english = {
     limits: 'Una foto o un PDF, de hasta 10 MB.',
     chooseAnother: 'Elegir otro',
     cameraDenied: 'Ruckcall no puede usar la cámara',
-    photosDenied: 'Ruckcall no puede abrir tus fotos',
     deniedAdvice: 'Abre los ajustes del teléfono y dale permiso a Ruckcall, o elige un archivo.',
     openSettings: 'Abrir ajustes',
     unreadable: 'No se pudo leer ese archivo. Elige otro.',

@@ -12,7 +12,6 @@ import { CONTROL_HEIGHT } from '@/constants/theme';
 import { useRole } from '@/hooks/use-division-data';
 import { useIsOffline } from '@/hooks/use-member-session';
 import { useShareTeams } from '@/hooks/use-share-teams';
-import { useSubmitMutations } from '@/hooks/use-submit-mutations';
 import type { TeamEditor } from '@/hooks/use-team-editor';
 import { useShowToast } from '@/hooks/use-toast';
 import { isManager } from '@/lib/roles';
@@ -34,13 +33,12 @@ export function BoardFooter({
 }: BoardFooterProps): ReactNode {
   const { t } = useTranslation();
   const canManage = isManager(useRole());
-  const submitMutations = useSubmitMutations();
   const isOffline = useIsOffline();
   const showToast = useShowToast();
   const shareTeams = useShareTeams();
 
   async function publishTeams(): Promise<void> {
-    if (await submitMutations(buildPublishMutation(session)))
+    if (await editor.applyChange(buildPublishMutation(session)))
       showToast({ message: t(isOffline ? 'teams.publishedOffline' : 'teams.published') });
   }
 

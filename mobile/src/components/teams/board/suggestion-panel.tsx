@@ -82,7 +82,7 @@ export function SuggestionPanel({ sessionId, board, editor }: BoardPanelProps): 
       })}
       message={sentences.filter(Boolean).join(' ')}
       onApply={
-        canApply ? () => editor.applyChange(buildFixMutation(sessionId, chosenFix)) : undefined
+        canApply ? () => void editor.applyChange(buildFixMutation(sessionId, chosenFix)) : undefined
       }
       onDismiss={dismissSuggestion}
     >

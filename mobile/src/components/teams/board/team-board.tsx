@@ -85,7 +85,7 @@ export function TeamBoard({ session, editor, onOpenBuilder }: TeamBoardProps): R
           session={session}
           memberId={selectedTeam.coachId}
           onSelect={(coachId) =>
-            editor.applyChange({
+            void editor.applyChange({
               kind: 'assign_coach',
               sessionId: session.id,
               teamId: selectedTeam.id,
