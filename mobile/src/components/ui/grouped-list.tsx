@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -55,6 +54,7 @@ export function GroupedList<Item extends { id: string }>({
 }: GroupedListProps<Item>): ReactNode {
   const colors = useColors();
   const pullToRefresh = usePullToRefresh();
+  const cells = sections.flatMap(buildCells);
   const cardColors = { backgroundColor: colors.surface, borderColor: colors.border };
 
   function renderCell({ item: cell }: { item: Cell<Item> }): ReactElement {
@@ -74,27 +74,33 @@ export function GroupedList<Item extends { id: string }>({
     );
   }
 
+  // Not FlashList: version 2 can throw from onLayout when `data` shrinks, as it does in a search.
   return (
-    <FlashList
+    <FlatList
       {...pullToRefresh}
-      data={sections.flatMap(buildCells)}
+      data={cells}
       renderItem={renderCell}
-      keyExtractor={(cell) => cell.key}
-      getItemType={(cell) => cell.type}
+      initialNumToRender={12}
+      windowSize={7}
       ListHeaderComponent={header ? <Column style={styles.block}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column style={styles.block}>{footer}</Column> : null}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
-      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={0.5}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, cells.length === 0 && styles.emptyContent]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  content: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+  },
+  emptyContent: { flexGrow: 1 },
   block: { paddingTop: SPACING.md },
   sectionHeader: { paddingTop: SPACING.lg },
   item: { paddingHorizontal: SPACING.lg, borderLeftWidth: 1, borderRightWidth: 1 },
