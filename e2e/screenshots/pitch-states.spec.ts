@@ -22,6 +22,11 @@ test('team builder', async ({ seedVariant, openPhone, captureScreen, messages })
   await phone.getByRole('radio', { name: messages.teams.modes.repeat.subtitle }).click();
   await captureScreen(phone, 'pitch/builder-repeat');
   await getButton(phone, messages.common.close).click();
+  await openTab(phone, messages.common.tabs.sessions);
+  await phone
+    .getByRole('button', { name: /\d:\d\d/ })
+    .first()
+    .click();
   await captureScreen(phone, 'pitch/responses-before-teams');
   await getButton(phone, messages.common.moreActions).click();
   await captureScreen(phone, 'pitch/session-menu');

@@ -1,4 +1,5 @@
 import type { Mutation } from '@/api/schema';
+import type { DeviceServices } from '@/device/device-services';
 import { findById, removeById } from '@/lib/collections';
 import { isTeamMutation } from '@/lib/teams/assignments';
 import type { TeamNameById } from '@/lib/teams/conflicts';
@@ -16,8 +17,12 @@ import {
 import { deleteEntries, type EntryFailure, insertEntries } from './storage/queue-table';
 import { commitTransaction, type SyncContext } from './sync-context';
 
+export interface OutboxContext extends Pick<SyncContext, 'store' | 'storage' | 'signal'> {
+  services: Pick<DeviceServices, 'generateUuid'>;
+}
+
 export function buildEntry<Payload>(
-  { services, store }: SyncContext,
+  { services, store }: OutboxContext,
   payload: Payload,
 ): QueueEntry<Payload> {
   return {
@@ -41,7 +46,7 @@ function getTeamNames(view: DivisionData | null, mutation: Mutation): TeamNameBy
  * fails, they are taken out of the view again and the promise rejects.
  */
 export async function enqueueMutations(
-  context: SyncContext,
+  context: OutboxContext,
   mutations: readonly Mutation[],
   replacedIds: readonly string[] = [],
 ): Promise<void> {

@@ -16,7 +16,7 @@ export interface SyncContext {
 
 /** Rejects after the sign-in has ended, so that a late response cannot restore deleted data. */
 export function commitTransaction(
-  context: SyncContext,
+  context: Pick<SyncContext, 'storage' | 'signal'>,
   task: (database: Database) => Promise<void>,
 ): Promise<void> {
   if (context.signal.aborted) return Promise.reject(new Error('context.signal is aborted'));

@@ -43,7 +43,7 @@ export const changes = {
   tourAnswers: { yes: '{{name}} is traveling', no: '{{name}} is not traveling' },
   marks: {
     arrived: '{{name}} arrived',
-    absent: '{{name}} absent',
+    absent: '{{name}} marked absent',
     unmarked: '{{name}} not marked',
   },
   kinds: {

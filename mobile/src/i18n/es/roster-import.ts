@@ -17,7 +17,7 @@ export const rosterImport: typeof english = {
   confirm_zero: 'Importar',
   confirm_one: 'Importar {{count}} jugador',
   confirm_other: 'Importar {{count}} jugadores',
-  statuses: { new: 'Nuevos', changed: 'Con cambios', unchanged: 'Sin cambios' },
+  statuses: { new: 'Nuevos', changed: 'Editados', unchanged: 'Sin cambios' },
   skipped: 'Omitidos',
   problemsTitle: 'Problemas',
   linksTitle: 'Vínculos por confirmar',
