@@ -11,6 +11,12 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def build_libpq_url(database_url: str) -> str:
+    url = make_url(database_url).set(drivername="postgresql")
+    # SQLAlchemy leaves the spaces in a password unescaped, and libpq rejects them.
+    return url.render_as_string(hide_password=False).replace(" ", "%20")
+
+
 class Database:
     """One worker's connection pool, with a session factory per isolation level."""
 

@@ -8,7 +8,7 @@ from uuid import UUID
 import psycopg
 import structlog
 
-from ruckcall.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
+from ruckcall.database import CONNECT_TIMEOUT_SECONDS, build_libpq_url
 from ruckcall.events.schemas import REVISION_CHANNEL, RevisionNotification
 
 logger = structlog.get_logger()
@@ -31,8 +31,7 @@ class RevisionBroadcaster:
     """Fans out a worker's single LISTEN connection to its event streams."""
 
     def __init__(self, database_url: str) -> None:
-        url = parse_database_url(database_url).set(drivername="postgresql")
-        self._connection_url = url.render_as_string(hide_password=False)
+        self._connection_url = build_libpq_url(database_url)
         self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
 
     @contextmanager
