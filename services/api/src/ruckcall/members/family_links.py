@@ -8,7 +8,7 @@ from ruckcall.auth.caller import Caller
 from ruckcall.errors import ForbiddenError
 from ruckcall.members.models import FamilyLinkModel
 from ruckcall.players.models import PlayerModel
-from ruckcall.queries import build_bulk_insert, require_in_division
+from ruckcall.queries import build_bulk_insert, get_in_division
 
 
 def select_linked_player_ids(member_id: UUID | BindParameter[UUID]) -> Select[UUID]:
@@ -31,6 +31,6 @@ async def add_family_links(*, db: AsyncSession, links: Collection[tuple[UUID, UU
 
 async def require_player_access(*, db: AsyncSession, caller: Caller, player_id: UUID) -> None:
     """Allow staff to act for any player of the division, and a family for its linked players."""
-    await require_in_division(db, PlayerModel, [player_id], caller.division_id)
+    await get_in_division(db, PlayerModel, player_id, caller.division_id)
     if not caller.is_staff and await db.get(FamilyLinkModel, (caller.member_id, player_id)) is None:
         raise ForbiddenError(f"member {caller.member_id} is not linked to player {player_id}")
