@@ -1,6 +1,7 @@
 """The Pydantic base class and the field types that the domain schemas share."""
 
 import re
+from collections.abc import Hashable, Sequence
 from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Annotated, Any, TypeVar
@@ -44,8 +45,12 @@ def constrain_line(*, min_length: int = 0, max_length: int) -> StringConstraints
     )
 
 
+def has_duplicates(values: Sequence[Hashable]) -> bool:
+    return len(set(values)) != len(values)
+
+
 def require_unique_labels(labels: list[str]) -> list[str]:
-    if len({label.casefold() for label in labels}) != len(labels):
+    if has_duplicates([label.casefold() for label in labels]):
         raise ValueError("labels must be unique, ignoring case")
     return labels
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from ruckcall.players.schemas import MAX_PLAYER_COUNT
-from ruckcall.schemas import Restricted, Schema
+from ruckcall.schemas import Restricted, Schema, has_duplicates
 from ruckcall.teams.models import BibColor
 
 MAX_TEAM_COUNT = len(BibColor)
@@ -52,11 +52,11 @@ class ReplaceTeams(Schema):
 
     @model_validator(mode="after")
     def require_unique_values(self) -> Self:
-        if len({team.id for team in self.teams}) != len(self.teams):
+        if has_duplicates([team.id for team in self.teams]):
             raise ValueError("team ids must be unique")
-        if len({team.name for team in self.teams}) != len(self.teams):
+        if has_duplicates([team.name for team in self.teams]):
             raise ValueError("team names must be unique")
-        if len(set(self.player_ids)) != len(self.player_ids):
+        if has_duplicates(self.player_ids):
             raise ValueError("a player id must appear once")
         return self
 
@@ -76,7 +76,7 @@ class MovePlayers(Schema):
 
     @model_validator(mode="after")
     def require_unique_players(self) -> Self:
-        if len({move.player_id for move in self.moves}) != len(self.moves):
+        if has_duplicates([move.player_id for move in self.moves]):
             raise ValueError("a player id must appear once")
         return self
 

@@ -7,7 +7,7 @@ from typing_extensions import TypedDict
 
 from ruckcall.attendance.schemas import Attendance
 from ruckcall.responses.schemas import SessionResponse
-from ruckcall.schemas import SCHEMA_CONFIG, Name, Reason, Schema, Timestamp
+from ruckcall.schemas import SCHEMA_CONFIG, Name, Reason, Schema, Timestamp, has_duplicates
 from ruckcall.teams.schemas import Team
 from ruckcall.training_sessions.models import SessionStatus
 
@@ -66,7 +66,7 @@ class BlockPlan(Schema):
 
 
 def require_unique_block_ids(blocks: list[BlockPlan]) -> list[BlockPlan]:
-    if len({block.id for block in blocks}) != len(blocks):
+    if has_duplicates([block.id for block in blocks]):
         raise ValueError("block ids must be unique")
     return blocks
 
