@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING, type Tone, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsKeyStable } from '@/hooks/use-is-key-stable';
 import { useSyncState } from '@/hooks/use-member-session';
 import { isPending } from '@/sync/state';
 
@@ -50,14 +51,7 @@ export function SyncBanner(): ReactNode {
   const pendingEntries = [...outbox, ...uploads].filter(isPending);
   const count = pendingEntries.length;
   const failedCount = outbox.length + uploads.length - count;
-  const oldestPendingId = pendingEntries[0]?.id;
-  const [slowEntryId, setSlowEntryId] = useState<string | null>(null);
-
-  useEffect(() => {
-    if (oldestPendingId === undefined) return;
-    const timeout = setTimeout(() => setSlowEntryId(oldestPendingId), SLOW_SEND_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [oldestPendingId]);
+  const isSendSlow = useIsKeyStable(pendingEntries[0]?.id, SLOW_SEND_DELAY_MS);
 
   if (syncFailure === 'storage')
     return <Banner tone="danger" icon="warning-outline" message={t('changes.banner.storage')} />;
@@ -77,7 +71,7 @@ export function SyncBanner(): ReactNode {
         message={t('changes.banner.failed', { count: failedCount })}
       />
     );
-  if (slowEntryId === oldestPendingId)
+  if (isSendSlow)
     return (
       <Banner
         tone="neutral"

@@ -4,11 +4,13 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useIsCompact } from '@/hooks/use-is-compact';
-import { useIsInDoubleTapWindow } from '@/hooks/use-is-in-double-tap-window';
+import { useIsKeyStable } from '@/hooks/use-is-key-stable';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
+
+const DOUBLE_TAP_WINDOW_MS = 500;
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -39,7 +41,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const isCompact = useIsCompact();
-  const isInDoubleTapWindow = useIsInDoubleTapWindow(doubleTapKey);
+  const isKeyStable = useIsKeyStable(doubleTapKey, DOUBLE_TAP_WINDOW_MS);
+  const isInDoubleTapWindow = doubleTapKey !== undefined && !isKeyStable;
   const { background, foreground } = TONES[tone];
   const hasSmallLabel = isSmall || (fillsRow && isCompact);
   return (
