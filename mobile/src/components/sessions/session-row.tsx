@@ -23,18 +23,19 @@ import { isStaff } from '@/lib/roles';
 function SessionSummary({ session }: { session: TrainingSession }): ReactNode {
   const { t } = useTranslation();
   const role = useRole();
-  const counts = countResponses(useRoster().players, session.responses);
-  const arrivedCount = countWhere(session.attendance, (mark) => mark.state === 'arrived');
+  const { players } = useRoster();
 
   if (session.status === 'cancelled') return <Chip label={t('sessions.cancelled')} tone="danger" />;
   if (session.status === 'live') return <LiveChip />;
   if (session.status === 'ended') {
+    const arrivedCount = countWhere(session.attendance, (mark) => mark.state === 'arrived');
     return arrivedCount > 0 ? (
       <Chip label={t('sessions.attendedCount', { count: arrivedCount })} tone="success" />
     ) : (
       <Chip label={t('sessions.ended')} />
     );
   }
+  const counts = countResponses(players, session.responses);
   if (isStaff(role)) return <ResponseTiles variant="row" counts={counts} />;
   if (counts.pending > 0)
     return <Chip label={t('responses.answers.session.pending')} tone="warning" />;
