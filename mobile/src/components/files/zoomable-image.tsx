@@ -17,7 +17,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
 
-  function moveBy(changeX: number, changeY: number): void {
+  function panImage(changeX: number, changeY: number): void {
     'worklet';
     const overflow = (scale.get() - 1) / 2;
     const { x, y } = offset.get();
@@ -30,10 +30,10 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch().onChange(({ scaleChange }) => {
       scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
-      moveBy(0, 0);
+      panImage(0, 0);
     }),
     Gesture.Pan().onChange(({ changeX, changeY }) => {
-      moveBy(changeX, changeY);
+      panImage(changeX, changeY);
     }),
     Gesture.Tap()
       .numberOfTaps(2)

@@ -18,7 +18,7 @@ interface StaffPickerSheetProps extends Omit<SheetProps, 'children'> {
   onSelect: (memberId: string | null) => void;
 }
 
-/** Chooses a coach, referee or timekeeper. Each option shows that member's other jobs. */
+/** Chooses a coach, referee or timekeeper. Each option shows that member's other assignments. */
 export function StaffPickerSheet({
   session,
   memberId,
