@@ -28,6 +28,10 @@ export function isRefusal(error: unknown): error is ApiError {
   );
 }
 
+export function isSignInRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'invalid_credentials';
+}
+
 function isErrorResponse(body: unknown): body is ErrorResponse {
   return typeof body === 'object' && body !== null && 'code' in body && 'detail' in body;
 }

@@ -8,6 +8,7 @@ import {
 import type { DeviceServices } from '@/device/device-services';
 
 import { useApi } from './api-context';
+import type { Api } from './client';
 import type { ImportOptions, ImportPreview, ImportResult } from './schema';
 import { uploadFile } from './upload';
 import type { ApiMutation } from './use-api-mutation';
@@ -15,10 +16,34 @@ import type { ApiMutation } from './use-api-mutation';
 /** A file in the file store, or pasted cells. */
 export type RosterSource = { fileName: string } | { text: string };
 
+interface RosterRequest {
+  api: Api;
+  services: DeviceServices;
+  source: RosterSource;
+  importOptions: ImportOptions;
+}
+
 function serializeForm(fields: Record<string, string | null | undefined> = {}): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value ?? '');
   return form;
+}
+
+function postRoster(
+  path: '/players/import/preview',
+  request: RosterRequest,
+): Promise<ImportPreview>;
+function postRoster(path: '/players/import', request: RosterRequest): Promise<ImportResult>;
+function postRoster(
+  path: '/players/import/preview' | '/players/import',
+  { api, services, source, importOptions }: RosterRequest,
+): Promise<ImportPreview | ImportResult> {
+  const options = JSON.stringify(importOptions);
+  return 'text' in source
+    ? api.sendRequest((client) =>
+        client.POST(path, { body: { ...source, options }, bodySerializer: serializeForm }),
+      )
+    : uploadFile(api, services, path, { ...source, fields: { options } });
 }
 
 export function useImportPreviewQuery(
@@ -27,16 +52,9 @@ export function useImportPreviewQuery(
   importOptions: ImportOptions,
 ): UseQueryResult<ImportPreview> {
   const api = useApi();
-  const path = '/players/import/preview';
-  const options = JSON.stringify(importOptions);
   return useQuery({
-    queryKey: ['importPreview', source, options],
-    queryFn: () =>
-      'text' in source
-        ? api.sendRequest((client) =>
-            client.POST(path, { body: { ...source, options }, bodySerializer: serializeForm }),
-          )
-        : uploadFile(api, services, path, { ...source, fields: { options } }),
+    queryKey: ['importPreview', source, importOptions],
+    queryFn: () => postRoster('/players/import/preview', { api, services, source, importOptions }),
     placeholderData: keepPreviousData,
     staleTime: 'static',
     gcTime: 0,
@@ -48,15 +66,8 @@ export function useImportRoster(
   source: RosterSource,
 ): ApiMutation<ImportOptions, ImportResult> {
   const api = useApi();
-  const path = '/players/import';
   return useMutation({
-    mutationFn: (importOptions: ImportOptions) => {
-      const options = JSON.stringify(importOptions);
-      return 'text' in source
-        ? api.sendRequest((client) =>
-            client.POST(path, { body: { ...source, options }, bodySerializer: serializeForm }),
-          )
-        : uploadFile(api, services, path, { ...source, fields: { options } });
-    },
+    mutationFn: (importOptions: ImportOptions) =>
+      postRoster('/players/import', { api, services, source, importOptions }),
   });
 }

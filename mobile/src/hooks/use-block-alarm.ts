@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { findRunningBlock, getBlockEndMs, receivesBlockAlarm } from '@/lib/block-timing';
 import { findLiveSession } from '@/lib/training-sessions';
-import { getServerOffsetMs } from '@/sync/clock';
+import { selectServerOffsetMs } from '@/sync/clock';
 import { runBestEffort } from '@/sync/retry';
 import type { DivisionData } from '@/sync/state';
 
@@ -36,7 +36,7 @@ export function useBlockAlarm(isPermitted: boolean): void {
 
   useEffect(() => {
     if (!isPermitted) return;
-    const endDate = alarm && new Date(alarm.endMs - getServerOffsetMs(store));
+    const endDate = alarm && new Date(alarm.endMs - selectServerOffsetMs(store.getState()));
     if (alarm === null || endDate === null || endDate <= new Date()) {
       runBestEffort(services.notifications.cancelNotification(NOTIFICATION_ID));
       return;

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { selectServerOffsetMs } from '@/sync/clock';
+
 import { useDeviceServices } from './use-device-services';
 import { useSyncState } from './use-member-session';
 
@@ -10,7 +12,7 @@ export function useNow(intervalMs = DEFAULT_INTERVAL_MS): number {
   const { lifecycle } = useDeviceServices();
   // Rounded, so that the jitter of each sync causes no render.
   const offsetSeconds = useSyncState(
-    (state) => Math.trunc((state.snapshot?.cursor.serverOffsetMs ?? 0) / 1000) || 0,
+    (state) => Math.trunc(selectServerOffsetMs(state) / 1000) || 0,
   );
   const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
 

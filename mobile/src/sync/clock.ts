@@ -1,4 +1,4 @@
-import type { SyncStore } from './state';
+import type { SyncState, SyncStore } from './state';
 
 /** When a request was sent and its response received, in device time. */
 export interface RoundTrip {
@@ -21,13 +21,13 @@ export function estimateServerOffsetMs(
   return isConsistent ? previousOffsetMs : serverTimeMs - receivedAtMs;
 }
 
-export function getServerOffsetMs(store: SyncStore): number {
-  return store.getState().snapshot?.cursor.serverOffsetMs ?? 0;
+export function selectServerOffsetMs({ snapshot }: SyncState): number {
+  return snapshot?.cursor.serverOffsetMs ?? 0;
 }
 
 /** Returns the device time corrected by the offset measured at the last sync. */
 export function getServerTimeMs(store: SyncStore): number {
-  return Date.now() + getServerOffsetMs(store);
+  return Date.now() + selectServerOffsetMs(store.getState());
 }
 
 /** Returns the `at` of a new write, later than `visibleAt` so that it wins over what the user saw. */

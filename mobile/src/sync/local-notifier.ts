@@ -1,6 +1,7 @@
 import { getFormatter } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
 import { findById } from '@/lib/collections';
+import { joinDetails } from '@/lib/text';
 
 import type { Notifier } from './notifier';
 import type { SyncContext } from './sync-context';
@@ -14,7 +15,10 @@ export function createLocalNotifier({ services, store }: SyncContext): Notifier 
       await services.notifications.scheduleNotification({
         id: `session-created-${divisionId}`,
         title: i18n.t('sessions.notification.title', { division: view.roster.division.name }),
-        body: `${getFormatter(i18n.language).formatDayAndTime(session.startsAt)} · ${session.location}`,
+        body: joinDetails(
+          getFormatter(i18n.language).formatDayAndTime(session.startsAt),
+          session.location,
+        ),
         channelName: i18n.t('sessions.notification.channel'),
         target: { sessionId, tab: 'responses' },
         date: null,

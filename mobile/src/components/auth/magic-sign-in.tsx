@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { signInWithMagicToken } from '@/api/auth';
 import { Api } from '@/api/client';
-import { ApiError } from '@/api/errors';
+import { isSignInRefusal } from '@/api/errors';
 import type { SignInResponse } from '@/api/schema';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -59,14 +59,13 @@ export function MagicSignIn({ token }: { token: string }): ReactNode {
     if (isComplete) router.dismissTo('/');
   }, [isComplete, router]);
 
-  const isRefused = error instanceof ApiError && error.code === 'invalid_credentials';
   return (
     <>
       <TitleBlock
         title={t('auth.magic.title')}
         subtitle={needsConsent ? t('auth.magic.replacesSignIn') : undefined}
       />
-      {isRefused ? (
+      {isSignInRefusal(error) ? (
         <Notice
           tone="danger"
           title={t('errors.codes.invalid_credentials')}

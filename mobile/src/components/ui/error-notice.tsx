@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/errors';
+import { isSignInRefusal } from '@/api/errors';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
 import { Notice } from './notice';
@@ -11,12 +11,11 @@ export function ErrorNotice({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   if (error === null) return null;
-  const isRefusedSignIn = error instanceof ApiError && error.code === 'invalid_credentials';
   return (
     <Notice
       tone="danger"
       title={getErrorMessage(error)}
-      message={isRefusedSignIn ? t('auth.refusalAdvice') : null}
+      message={isSignInRefusal(error) ? t('auth.refusalAdvice') : null}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, use, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +6,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
-import { ShowToastContext, type Toast } from '@/hooks/use-toast';
+import { ShowToastContext, type Toast, useShowToast } from '@/hooks/use-toast';
 
 import { Row } from './layout';
 import { Text } from './text';
@@ -28,7 +28,7 @@ function ToastBar({ toast: { message, action }, isKeyboardVisible }: ToastBarPro
   const position = isKeyboardVisible
     ? { top: insets.top }
     : { bottom: insets.bottom + BOTTOM_OFFSET };
-  const showToast = use(ShowToastContext);
+  const showToast = useShowToast();
   return (
     <Row
       isSpread
