@@ -1,13 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import {
-  API_PORT,
-  API_URL,
-  findChromium,
-  PREVIEW_PORT,
-  PREVIEW_URL,
-  ROOT_DIRECTORY,
-} from './support/environment';
+import { ROOT_DIRECTORY } from '../dev/api-process';
+import { API_PORT, API_URL, findChromium, PREVIEW_PORT, PREVIEW_URL } from './support/environment';
 
 export default defineConfig({
   testDir: 'tests',

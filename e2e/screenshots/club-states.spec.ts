@@ -79,6 +79,10 @@ test('roster import', async ({ seedVariant, openPhone, captureScreen, messages }
   await captureScreen(phone, 'club/import-preview');
   await openTab(phone, messages.rosterImport.tabs.columns);
   await captureScreen(phone, 'club/import-columns');
+  await phone.getByLabel(messages.rosterImport.headerRow).selectOption('10');
+  await expect(getButton(phone, messages.common.undo)).toBeVisible();
+  await captureScreen(phone, 'club/import-options-refused');
+  await getButton(phone, messages.common.undo).click();
   await phone.getByRole('button', { name: messages.rosterImport.confirm_zero }).click();
   await expect(phone.getByText(messages.rosterImport.result.title)).toBeVisible();
   await captureScreen(phone, 'club/import-result');

@@ -6,7 +6,7 @@ import { expect } from '@playwright/test';
 import { en } from '../../mobile/src/i18n/en';
 import { es } from '../../mobile/src/i18n/es';
 import { seedDivision } from '../support/api-client';
-import { ROOT_DIRECTORY } from '../support/environment';
+import { ROOT_DIRECTORY } from '../../dev/api-process';
 import { test as phoneTest } from '../support/fixtures';
 
 const VARIANT_BY_PROJECT = {

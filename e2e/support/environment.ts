@@ -3,7 +3,6 @@ import path from 'node:path';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const API_PORT = Number(process.env.E2E_PORT ?? 8100);
 export const PREVIEW_PORT = API_PORT + 1;
 export const PRODUCTION_API_PORT = API_PORT + 2;

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { ROOT_DIRECTORY } from './environment';
+import { ROOT_DIRECTORY } from '../../dev/api-process';
 import { getButton } from './phone';
 
 export const RECEIPT_PATH = path.join(ROOT_DIRECTORY, 'dev/samples/receipt.png');

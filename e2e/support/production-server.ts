@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { ROOT_DIRECTORY } from './environment';
+import { ROOT_DIRECTORY } from '../../dev/api-process';
 import type { SmtpServer } from './smtp-server';
 
 const VENV_BIN_DIRECTORY = path.join(ROOT_DIRECTORY, 'services/api/.venv/bin');
