@@ -51,7 +51,7 @@ async def list_members(*, db: AsyncSession, division_id: UUID) -> list[MemberDet
 async def update_member(*, context: WriteContext, member_id: UUID, changes: MemberChanges) -> None:
     member = await context.get_entity(MemberModel, member_id)
     if "role" in changes and changes["role"] != member.role:
-        await require_other_admin(context=context, member=member)
+        await require_other_admin(context=context, member=member, allow_last_member=False)
         member.role = changes["role"]
         if member.role == Role.FAMILY:
             await clear_staff_assignments(context=context, member_id=member.id)
@@ -69,8 +69,7 @@ async def update_member(*, context: WriteContext, member_id: UUID, changes: Memb
 
 async def end_membership(*, context: WriteContext, member_id: UUID) -> None:
     member = await context.get_entity(MemberModel, member_id)
-    if await list_other_active_roles(context=context, member=member):
-        await require_other_admin(context=context, member=member)
+    await require_other_admin(context=context, member=member, allow_last_member=True)
     member.status = MemberStatus.DEACTIVATED
     await revoke_member_credentials(db=context.db, member_ids=[member.id])
     await clear_staff_assignments(context=context, member_id=member.id)
@@ -90,11 +89,19 @@ async def list_other_active_roles(*, context: WriteContext, member: MemberModel)
     return set(roles)
 
 
-async def require_other_admin(*, context: WriteContext, member: MemberModel) -> None:
-    """Raise when `member` is the division's only active admin."""
+async def require_other_admin(
+    *, context: WriteContext, member: MemberModel, allow_last_member: bool
+) -> None:
+    """Raise when `member` is the division's only active admin.
+
+    `allow_last_member` exempts an admin who is also its only active member.
+    """
     if member.role != Role.ADMIN or member.status != MemberStatus.ACTIVE:
         return
-    if Role.ADMIN not in await list_other_active_roles(context=context, member=member):
+    other_roles = await list_other_active_roles(context=context, member=member)
+    if allow_last_member and not other_roles:
+        return
+    if Role.ADMIN not in other_roles:
         raise ConflictError(ErrorCode.LAST_ADMIN, f"member {member.id} is the only active admin")
 
 
