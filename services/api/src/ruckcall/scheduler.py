@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager, suppress
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from ruckcall.auth.jobs import delete_expired_magic_tokens
 from ruckcall.clock import get_current_time
 from ruckcall.emails.jobs import deliver_queued_emails
 from ruckcall.files.jobs import delete_unreferenced_files
@@ -20,6 +21,7 @@ INTERVAL_SECONDS_BY_JOB = {
     enqueue_due_reminders: 60,
     delete_unreferenced_files: 60,
     delete_expired_counters: 3600,
+    delete_expired_magic_tokens: 3600,
 }
 
 

@@ -14,7 +14,10 @@ class UserModel(Model):
 
 
 class AuthSessionModel(Model):
-    """One sign-in. Deleting the row invalidates its bearer tokens."""
+    """One sign-in. Deleting the row revokes its bearer tokens.
+
+    The row is kept after they expire, since `token_revoked` makes the phone delete its cache.
+    """
 
     __tablename__ = "auth_session"
 
