@@ -1,12 +1,8 @@
-import os
-
 import pytest
 import structlog
 from sqlalchemy import text
 
-from dev.api.database import connect_to_server, create_database, drop_database
 from dev.api.notifier import RecordingNotifier
-from dev.api.settings import build_database_url
 from ruckcall.app import create_app
 from ruckcall.auth import passwords
 from ruckcall.database import migrate_database
@@ -15,6 +11,7 @@ from ruckcall.members.roles import Role
 from ruckcall.models import Model
 from ruckcall.settings import Settings
 from tests.support.api_client import ApiClient
+from tests.support.databases import create_temporary_database
 from tests.support.division_factory import DivisionFactory
 from tests.support.mailbox import Mailbox, RecordingMailer
 
@@ -27,17 +24,11 @@ def pytest_configure():
 
 @pytest.fixture(scope="session")
 def settings():
-    database_name = f"ruckcall_test_{os.getpid()}"
-    database_url = build_database_url(database_name)
-    create_database(database_url)
-    with connect_to_server(database_url) as connection:
-        # The database is disposable, so a commit need not wait for the disk.
-        connection.execute(text(f"ALTER DATABASE {database_name} SET synchronous_commit = off"))
-    migrate_database(database_url)
-    yield Settings(
-        database_url=database_url, jwt_secret="s" * 32, public_url="https://club.example.com"
-    )
-    drop_database(database_url)
+    with create_temporary_database() as database_url:
+        migrate_database(database_url)
+        yield Settings(
+            database_url=database_url, jwt_secret="s" * 32, public_url="https://club.example.com"
+        )
 
 
 @pytest.fixture(autouse=True)

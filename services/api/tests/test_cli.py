@@ -1,13 +1,11 @@
 import asyncio
-import os
 
 import pytest
 from typer.testing import CliRunner
 
-from dev.api.database import create_database, drop_database
-from dev.api.settings import build_database_url
 from ruckcall.cli import cli
 from tests.support.accounts import build_signed_in_client, get_magic_token, post_magic_token
+from tests.support.databases import create_temporary_database
 
 DIVISION_OPTIONS = {
     "--name": "M12",
@@ -31,10 +29,8 @@ async def run_create_division(database_url, options=DIVISION_OPTIONS):
 
 @pytest.fixture
 def empty_database_url():
-    database_url = build_database_url(f"ruckcall_test_cli_{os.getpid()}")
-    create_database(database_url)
-    yield database_url
-    drop_database(database_url)
+    with create_temporary_database() as database_url:
+        yield database_url
 
 
 async def test_migrate_prepares_an_empty_database(empty_database_url):

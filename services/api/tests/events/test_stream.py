@@ -1,3 +1,4 @@
+import asyncio
 import json
 from uuid import uuid4
 
@@ -8,12 +9,16 @@ from ruckcall.events import broadcaster, service
 from tests.support.api_client import build_outbox_item
 from tests.support.mutations import build_set_attendance, build_update_session
 
+# A stream that repeats its revision never reaches the client's read timeout.
+WAIT_TIMEOUT_SECONDS = 30
+
 
 async def wait_for_revision(stream, min_revision):
-    """Return the first event at or above `min_revision`. A stream can repeat a revision."""
-    async for data in stream:
-        if (event := json.loads(data))["revision"] >= min_revision:
-            return event
+    """Return the first event at or above `min_revision`, or None when the stream closes first."""
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        async for data in stream:
+            if (event := json.loads(data))["revision"] >= min_revision:
+                return event
     return None
 
 

@@ -64,13 +64,16 @@ async def test_answer_drops_a_queued_reminder(
     assert await mailbox.receive_emails() == []
 
 
-async def test_sync_shows_when_the_last_reminder_went_out(head_coach_client, training_session):
+async def test_sync_includes_the_time_of_the_last_reminder(
+    head_coach_client, training_session, time_machine
+):
+    time_machine.move_to("2026-10-01T09:30:00Z", tick=False)
     revision = await head_coach_client.get_revision()
 
     await post_reminder(head_coach_client, training_session)
 
     [session] = (await head_coach_client.get_changes(since=revision))["trainingSessions"]
-    assert session["lastRemindedAt"].startswith("2026-10-01T09:00")
+    assert session["lastRemindedAt"] == "2026-10-01T09:30:00Z"
 
 
 async def test_concurrent_manual_reminders_send_one_email(
