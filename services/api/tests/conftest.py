@@ -111,6 +111,11 @@ async def family_client(division):
 
 
 @pytest.fixture
+async def coach(division):
+    return await division.create_member("coach")
+
+
+@pytest.fixture
 async def player(division):
     return await division.create_player(name="Eli Novak")
 

@@ -4,8 +4,9 @@ import pytest
 from typer.testing import CliRunner
 
 from ruckcall.cli import cli
-from tests.support.accounts import build_signed_in_client, get_magic_token, post_magic_token
+from tests.support.accounts import build_signed_in_client, post_magic_token
 from tests.support.databases import create_temporary_database
+from tests.support.mailbox import get_magic_token
 
 DIVISION_OPTIONS = {
     "--name": "M12",

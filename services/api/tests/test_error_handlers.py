@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tests.support.accounts import get_error
+from tests.support.api_client import get_error
 
 CONNECTION_ERROR = OperationalError(None, None, ConnectionRefusedError())
 

@@ -1,19 +1,13 @@
-import asyncio
-
 import pytest
 
-from ruckcall.auth import service as auth_service
-from ruckcall.auth.passwords import verify_password
 from tests.support.accounts import (
-    build_signed_in_client,
-    create_second_membership,
-    get_error,
     post_login,
     post_magic_token,
     receive_sign_in_token,
 )
+from tests.support.api_client import get_error
+from tests.support.concurrent_login import sign_in_during_request
 from tests.support.division_factory import PASSWORD
-from tests.support.locks import wait_until_blocked_or_done
 
 
 async def post_password(client, new_password="new password", current_password=PASSWORD):
@@ -49,10 +43,8 @@ async def test_change_keeps_the_current_sign_in(coach_client):
     assert (await coach_client.get("/account")).status_code == 200
 
 
-async def test_change_ends_other_sign_ins_in_every_division(division, other_division, coach_client):
+async def test_change_ends_other_sign_ins_in_every_division(division, coach_client, second_client):
     tablet_client = await division.sign_in_member(coach_client.member)
-    second_member = await create_second_membership(other_division, coach_client.member, "family")
-    second_client = await other_division.sign_in_member(second_member)
 
     await post_password(coach_client)
 
@@ -74,18 +66,10 @@ async def test_change_invalidates_unused_sign_in_links(app, mailbox, coach_clien
     assert (await post_magic_token(app, token)).status_code == 401
 
 
-async def test_change_ends_a_concurrent_login_with_the_previous_password(
-    app, resources, coach_client, monkeypatch
-):
-    async def verify_during_change(password, password_hash):
-        change_task = task_group.create_task(post_password(coach_client))
-        await wait_until_blocked_or_done(resources.database, change_task)
-        return await verify_password(password, password_hash)
-
-    monkeypatch.setattr(auth_service, "verify_password", verify_during_change)
-
-    async with asyncio.TaskGroup() as task_group:
-        client = build_signed_in_client(app, await post_login(app, coach_client.member.email))
+async def test_change_ends_a_concurrent_login_with_the_previous_password(app, coach_client):
+    client = await sign_in_during_request(
+        app, coach_client.member.email, lambda: post_password(coach_client)
+    )
 
     assert get_error(await client.get("/account")) == (401, "token_revoked")
 

@@ -1,22 +1,18 @@
-import asyncio
-
 import pytest
 from sqlalchemy import select
 
-from ruckcall.auth import service as auth_service
-from ruckcall.auth.passwords import verify_password
 from ruckcall.models import Model
 from tests.support.accounts import (
     build_signed_in_client,
     create_second_membership,
     get_account,
-    get_error,
     get_member,
     post_login,
     post_magic_token,
     receive_invitation_token,
 )
-from tests.support.locks import wait_until_blocked_or_done
+from tests.support.api_client import get_error
+from tests.support.concurrent_login import sign_in_during_request
 from tests.support.mutations import build_set_attendance
 
 
@@ -40,10 +36,7 @@ async def test_deactivated_user_cannot_sign_in_again(app, coach_client):
     assert (await post_login(app, coach_client.member.email)).status_code == 401
 
 
-async def test_deactivation_ends_every_membership(other_division, coach_client):
-    second_member = await create_second_membership(other_division, coach_client.member, "family")
-    second_client = await other_division.sign_in_member(second_member)
-
+async def test_deactivation_ends_every_membership(coach_client, second_client):
     await coach_client.post("/auth/deactivate")
 
     assert get_error(await second_client.get("/sync")) == (401, "member_deactivated")
@@ -128,17 +121,9 @@ async def test_new_invitation_restores_neither_password_nor_tokens(
     assert (await coach_client.get("/sync")).status_code == 401
 
 
-async def test_deactivation_does_not_deadlock_with_a_concurrent_login(
-    app, resources, coach_client, monkeypatch
-):
-    async def verify_during_deactivation(password, password_hash):
-        deactivation_task = task_group.create_task(coach_client.post("/auth/deactivate"))
-        await wait_until_blocked_or_done(resources.database, deactivation_task)
-        return await verify_password(password, password_hash)
-
-    monkeypatch.setattr(auth_service, "verify_password", verify_during_deactivation)
-
-    async with asyncio.TaskGroup() as task_group:
-        client = build_signed_in_client(app, await post_login(app, coach_client.member.email))
+async def test_deactivation_does_not_deadlock_with_a_concurrent_login(app, coach_client):
+    client = await sign_in_during_request(
+        app, coach_client.member.email, lambda: coach_client.post("/auth/deactivate")
+    )
 
     assert get_error(await client.get("/account")) == (401, "member_deactivated")

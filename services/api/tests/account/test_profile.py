@@ -1,12 +1,7 @@
 import pytest
 
-from tests.support.accounts import create_second_membership, get_account, get_error
-
-
-@pytest.fixture
-async def second_client(other_division, coach_client):
-    member = await create_second_membership(other_division, coach_client.member, "family")
-    return await other_division.sign_in_member(member)
+from tests.support.accounts import get_account
+from tests.support.api_client import get_error
 
 
 @pytest.mark.parametrize(

@@ -3,8 +3,7 @@ from datetime import timedelta
 import pytest
 from pydantic import SecretStr
 
-from tests.support.accounts import get_error
-from tests.support.api_client import ApiClient
+from tests.support.api_client import ApiClient, get_error
 
 
 async def get_renewed_client(app, client):

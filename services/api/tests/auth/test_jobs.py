@@ -6,12 +6,8 @@ from sqlalchemy import select
 from ruckcall.auth.magic_tokens import hash_magic_token
 from ruckcall.auth.models import MagicTokenModel
 from ruckcall.scheduler import INTERVAL_SECONDS_BY_JOB
-from tests.support.accounts import (
-    get_error,
-    get_member,
-    receive_invitation_token,
-    receive_sign_in_token,
-)
+from tests.support.accounts import get_member, receive_invitation_token, receive_sign_in_token
+from tests.support.api_client import get_error
 
 
 async def run_scheduled_jobs(resources):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.accounts import build_signed_in_client, get_account, get_error, post_login
+from tests.support.accounts import build_signed_in_client, get_account, post_login
+from tests.support.api_client import get_error
 from tests.support.division_factory import PASSWORD
 
 

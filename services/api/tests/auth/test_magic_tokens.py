@@ -10,11 +10,11 @@ from ruckcall.auth.models import MagicTokenModel
 from tests.support.accounts import (
     build_signed_in_client,
     get_account,
-    get_error,
     post_login,
     post_magic_token,
     receive_invitation_token,
 )
+from tests.support.api_client import get_error
 
 
 @pytest.fixture

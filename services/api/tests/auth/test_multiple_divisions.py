@@ -4,11 +4,11 @@ from tests.support.accounts import (
     build_signed_in_client,
     create_second_membership,
     get_account,
-    get_error,
     post_login,
     post_magic_token,
     receive_invitation_token,
 )
+from tests.support.api_client import get_error
 
 
 async def post_switch(client, member):

@@ -4,18 +4,13 @@ import pytest
 
 from tests.support.accounts import (
     build_signed_in_client,
-    get_error,
     post_login,
     post_magic_token,
     post_sign_in_link,
     receive_invitation_token,
     receive_sign_in_token,
 )
-
-
-@pytest.fixture
-async def coach(division):
-    return await division.create_member("coach")
+from tests.support.api_client import get_error
 
 
 @pytest.fixture

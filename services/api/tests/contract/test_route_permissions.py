@@ -3,7 +3,7 @@ import pytest
 from tests.contract.examples import MEMBERS, list_entity_parameters
 from tests.contract.references import ReferenceResolver, replace_node
 from tests.contract.route_examples import EXAMPLE_BY_ROUTE, TEMPLATE_BY_PUBLIC_ROUTE, send_request
-from tests.support.accounts import get_error
+from tests.support.api_client import get_error
 
 
 def test_every_route_is_listed_as_authenticated_or_public(openapi_document):

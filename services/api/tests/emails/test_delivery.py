@@ -8,13 +8,8 @@ from sqlalchemy import select
 from ruckcall.emails.jobs import deliver_queued_emails, get_retry_delay, lease_next_email
 from ruckcall.emails.mailer import RecipientRefusedError
 from ruckcall.emails.models import QueuedEmailModel
-from tests.support.accounts import (
-    find_link,
-    get_magic_token,
-    post_invitation,
-    post_magic_token,
-    post_sign_in_link,
-)
+from tests.support.accounts import post_invitation, post_magic_token, post_sign_in_link
+from tests.support.mailbox import find_link, get_magic_token
 
 
 @pytest.fixture(autouse=True)

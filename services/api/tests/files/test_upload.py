@@ -7,8 +7,7 @@ from uuid import uuid4
 import pytest
 
 from ruckcall.files import service
-from tests.support.accounts import get_error
-from tests.support.api_client import PNG_CONTENT
+from tests.support.api_client import PNG_CONTENT, get_error
 
 TEN_MEGABYTES = 10 * 1024 * 1024
 

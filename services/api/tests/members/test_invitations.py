@@ -3,13 +3,13 @@ from datetime import timedelta
 import pytest
 
 from tests.support.accounts import (
-    get_error,
-    get_magic_token,
     get_member,
     post_invitation,
     post_magic_token,
     receive_invitation_token,
 )
+from tests.support.api_client import get_error
+from tests.support.mailbox import get_magic_token
 
 
 async def post_resend(admin_client, member_id):

@@ -3,12 +3,12 @@ import asyncio
 import pytest
 
 from tests.support.accounts import (
-    get_error,
     get_member,
     post_invitation,
     post_magic_token,
     receive_invitation_token,
 )
+from tests.support.api_client import get_error
 
 
 async def patch_member(admin_client, member, **changes):

@@ -1,8 +1,8 @@
 import pytest
 from pydantic import SecretStr
 
-from tests.support.accounts import find_link
 from tests.support.api_client import ApiClient
+from tests.support.mailbox import find_link
 from tests.support.mutations import build_advance_block
 from tests.support.session_actions import answer_session, cancel_sessions, update_session
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from ruckcall.notifications.jobs import enqueue_due_reminders
-from tests.support.accounts import get_error
+from tests.support.api_client import get_error
 from tests.support.session_actions import (
     answer_session,
     cancel_sessions,

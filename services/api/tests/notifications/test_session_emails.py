@@ -2,8 +2,8 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.support.accounts import find_link
 from tests.support.division_factory import DivisionFactory
+from tests.support.mailbox import find_link
 from tests.support.session_actions import cancel_sessions, create_sessions, update_session
 
 SATURDAY = datetime(2026, 10, 3, 9, 0, tzinfo=UTC)

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.accounts import find_link, get_account, post_sign_in_link
+from tests.support.accounts import get_account, post_sign_in_link
+from tests.support.mailbox import find_link
 from tests.support.session_actions import cancel_sessions
 
 

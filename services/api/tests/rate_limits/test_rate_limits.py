@@ -11,7 +11,8 @@ from ruckcall.rate_limits import dependencies
 from ruckcall.rate_limits.jobs import delete_expired_counters
 from ruckcall.rate_limits.models import RateLimitCounterModel
 from ruckcall.rate_limits.service import ADDRESS_LIMIT
-from tests.support.accounts import get_error, post_login, post_sign_in_link
+from tests.support.accounts import post_login, post_sign_in_link
+from tests.support.api_client import get_error
 from tests.support.division_factory import PASSWORD
 
 # A 429 from /healthz would take a healthy server out of service, so the proxy limits that route.
@@ -21,11 +22,6 @@ UNAUTHENTICATED_ROUTES = [
     for method, operation in operation_by_method.items()
     if "security" not in operation and path != "/healthz"
 ]
-
-
-@pytest.fixture
-async def coach(division):
-    return await division.create_member("coach")
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ from tests.roster_import.helpers import (
     preview_roster,
     serialize_workbook,
 )
-from tests.support.accounts import get_error
+from tests.support.api_client import get_error
 
 PATHS = ["/players/import/preview", "/players/import"]
 

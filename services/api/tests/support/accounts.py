@@ -1,25 +1,8 @@
 """The steps of signing in and inviting, as the app performs them."""
 
-import re
-
-import httpx2
-
 from tests.support.api_client import ApiClient
 from tests.support.division_factory import PASSWORD
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
-def find_link(email, path):
-    """Return the URL in the email's text part whose path is `path`, or None."""
-    urls = map(httpx2.URL, re.findall(r"https?://\S+", email.text))
-    return next((url for url in urls if url.path == path), None)
-
-
-def get_magic_token(email):
-    return find_link(email, "/auth/link").params["token"]
+from tests.support.mailbox import get_magic_token
 
 
 def build_signed_in_client(app, sign_in_response):

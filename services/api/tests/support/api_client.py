@@ -12,6 +12,10 @@ def build_outbox_item(payload, created_at=None):
     return {"id": uuid4(), "createdAt": created_at or get_current_time(), "payload": payload}
 
 
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
 class ApiClient(httpx2.AsyncClient):
     """Calls the app in process as `member`. JSON bodies can hold UUIDs and datetimes."""
 

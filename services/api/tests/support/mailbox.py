@@ -1,4 +1,18 @@
+import re
+
+import httpx2
+
 from ruckcall.emails.jobs import deliver_queued_emails
+
+
+def find_link(email, path):
+    """Return the URL in the email's text part whose path is `path`, or None."""
+    urls = map(httpx2.URL, re.findall(r"https?://\S+", email.text))
+    return next((url for url in urls if url.path == path), None)
+
+
+def get_magic_token(email):
+    return find_link(email, "/auth/link").params["token"]
 
 
 class RecordingMailer:
