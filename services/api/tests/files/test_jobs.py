@@ -11,6 +11,13 @@ from tests.support.mutations import build_create_receipt
 from tests.support.times import build_relative_time
 
 
+@pytest.fixture
+def fail_first_deletion(resources, monkeypatch):
+    storage = resources.file_storage
+    delete_file = Mock(wraps=storage.delete_file, side_effect=[PermissionError, DEFAULT])
+    monkeypatch.setattr(storage, "delete_file", delete_file)
+
+
 async def run_job(resources, elapsed_days):
     with time_machine.travel(build_relative_time(days=elapsed_days)):
         await delete_unreferenced_files(resources)
@@ -36,21 +43,25 @@ async def test_attached_file_is_retained(resources, coach_client, tour, player, 
     assert (upload_directory / file_key).exists()
 
 
-async def test_failed_deletion_blocks_no_other_file_and_is_retried(
-    resources, family_client, upload_directory, monkeypatch
-):
-    for _ in range(2):
-        await family_client.upload_file()
-    storage = resources.file_storage
-    delete_file = Mock(wraps=storage.delete_file, side_effect=[PermissionError, DEFAULT, DEFAULT])
-    monkeypatch.setattr(storage, "delete_file", delete_file)
+@pytest.mark.usefixtures("fail_first_deletion")
+async def test_failed_deletion_blocks_no_other_file(resources, family_client, upload_directory):
+    await family_client.upload_file()
+    await family_client.upload_file()
 
-    file_counts = []
-    for _ in range(2):
-        await run_job(resources, elapsed_days=91)
-        file_counts.append(len(list(upload_directory.iterdir())))
+    await run_job(resources, elapsed_days=91)
 
-    assert file_counts == [1, 0]
+    assert len(list(upload_directory.iterdir())) == 1
+
+
+@pytest.mark.usefixtures("fail_first_deletion")
+async def test_failed_deletion_is_retried(resources, family_client, upload_directory):
+    await family_client.upload_file()
+    await run_job(resources, elapsed_days=91)
+    [path] = upload_directory.iterdir()
+
+    await run_job(resources, elapsed_days=91)
+
+    assert not path.exists()
 
 
 async def test_file_of_a_request_that_failed_after_the_write_is_deleted(

@@ -1,7 +1,7 @@
 import asyncio
 import errno
 import os
-from unittest.mock import Mock
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -10,6 +10,11 @@ from ruckcall.files import service
 from tests.support.api_client import PNG_CONTENT, get_error
 
 TEN_MEGABYTES = 10 * 1024 * 1024
+
+
+async def post_file_with_full_disk(client, **form_fields):
+    with patch.object(os, "fsync", side_effect=OSError(errno.ENOSPC, "disk full")):
+        return await client.post("/files", files={"file": PNG_CONTENT}, data=form_fields)
 
 
 @pytest.mark.parametrize(
@@ -76,16 +81,18 @@ async def test_upload_id_is_scoped_to_its_member(family_client, coach_client):
     assert family_key != coach_key
 
 
-async def test_failed_write_stores_nothing_and_can_be_retried(
-    family_client, upload_directory, monkeypatch
-):
-    form_fields = {"uploadId": str(uuid4())}
-    with monkeypatch.context() as patch:
-        patch.setattr(os, "fsync", Mock(side_effect=OSError(errno.ENOSPC, "disk full")))
-        response = await family_client.post("/files", files={"file": PNG_CONTENT}, data=form_fields)
-    assert (response.status_code, list(upload_directory.iterdir())) == (503, [])
+async def test_failed_write_stores_nothing(family_client, upload_directory):
+    response = await post_file_with_full_disk(family_client)
 
-    file_key = await family_client.upload_file(**form_fields)
+    assert response.status_code == 503
+    assert list(upload_directory.iterdir()) == []
+
+
+async def test_failed_write_can_be_retried_with_its_upload_id(family_client):
+    upload_id = str(uuid4())
+    await post_file_with_full_disk(family_client, uploadId=upload_id)
+
+    file_key = await family_client.upload_file(uploadId=upload_id)
 
     assert (await family_client.get(f"/files/{file_key}")).content == PNG_CONTENT
 

@@ -22,21 +22,15 @@ async def test_rejected_item_does_not_block_the_others(coach_client, division, t
 
 
 @pytest.mark.parametrize(
-    "invalid_fields",
-    [
-        {"payload": {"kind": "unknown_kind"}},
-        {"payload": {"kind": "set_attendance"}},
-        {"payload": None},
-        {"payload": []},
-    ],
+    "invalid_payload", [{"kind": "unknown_kind"}, {"kind": "set_attendance"}, None, []]
 )
 async def test_invalid_item_is_rejected_alone(
-    coach_client, training_session, player, invalid_fields
+    coach_client, training_session, player, invalid_payload
 ):
     mark = build_set_attendance(training_session, player)
 
     results = await coach_client.send_items(
-        [build_outbox_item(mark) | invalid_fields, build_outbox_item(mark)]
+        [build_outbox_item(invalid_payload), build_outbox_item(mark)]
     )
 
     assert [result["code"] for result in results] == ["invalid_request", None]

@@ -1,5 +1,5 @@
 import asyncio
-from unittest.mock import AsyncMock
+from unittest.mock import patch
 from uuid import uuid4
 
 from ruckcall.outbox import router
@@ -13,6 +13,12 @@ def build_player_item(name="Sam"):
 
 async def list_player_names(client):
     return sorted(player["name"] for player in (await client.get_roster())["players"])
+
+
+async def post_items_with_server_error(client, items):
+    """Send `items` in a request that fails after applying them."""
+    with patch.object(router, "build_sync_response", side_effect=RuntimeError):
+        return await client.post("/outbox", json={"items": items})
 
 
 async def test_retry_after_a_lost_response_changes_nothing(head_coach_client, training_session):
@@ -76,12 +82,16 @@ async def test_item_id_is_scoped_to_its_member(coach_client, head_coach_client):
     assert await list_player_names(coach_client) == ["Ada", "Ben"]
 
 
-async def test_failed_request_stores_neither_effects_nor_results(coach_client, monkeypatch):
+async def test_failed_request_stores_no_effects(coach_client):
+    response = await post_items_with_server_error(coach_client, [build_player_item()])
+
+    assert response.status_code == 500
+    assert await list_player_names(coach_client) == []
+
+
+async def test_retry_applies_the_items_of_a_failed_request(coach_client):
     items = [build_player_item("Ada")]
-    with monkeypatch.context() as patch:
-        patch.setattr(router, "build_sync_response", AsyncMock(side_effect=RuntimeError))
-        response = await coach_client.post("/outbox", json={"items": items})
-    assert (response.status_code, await list_player_names(coach_client)) == (500, [])
+    await post_items_with_server_error(coach_client, items)
 
     await coach_client.send_items(items)
 

@@ -49,7 +49,8 @@ async def test_create_and_update_reject_an_invalid_field(
     assert create_result["code"] == update_result["code"] == expected_code
 
 
-async def test_player_count_is_limited(admin_client, player, monkeypatch):
+@pytest.mark.usefixtures("player")
+async def test_player_count_is_limited(admin_client, monkeypatch):
     monkeypatch.setattr(service, "MAX_PLAYER_COUNT", 1)
 
     assert (await admin_client.send_mutation(build_create_player()))["code"] == "limit_reached"

@@ -2,20 +2,23 @@ from tests.roster_import.helpers import import_roster, pick_values, preview_rost
 from tests.support.accounts import get_member
 
 ANA_ROSTER = "Name,Email,Phone\nAna Paz,paz@example.com,07700 900101"
+TWINS_ROSTER = "Name,Born,Email\nAna Paz,2015,paz@example.com\nBea Paz,2015,Paz@Example.com"
 
 
-async def test_twins_sharing_an_email_give_two_players_one_member_and_one_invitation(
-    admin_client, mailbox
-):
-    roster = "Name,Born,Email\nAna Paz,2015,paz@example.com\nBea Paz,2015,Paz@Example.com"
+async def test_twins_sharing_an_email_are_linked_to_one_member(admin_client):
+    result = await import_roster(admin_client, TWINS_ROSTER)
 
-    result = await import_roster(admin_client, roster)
+    assert (result["createdPlayerCount"], result["createdMemberCount"]) == (2, 1)
+    assert len((await get_member(admin_client, "paz@example.com"))["playerIds"]) == 2
+
+
+async def test_parent_of_twins_gets_one_invitation(admin_client, mailbox):
+    result = await import_roster(admin_client, TWINS_ROSTER)
+
     await admin_client.post(
         "/members/send-invitations", json={"memberIds": result["unsentMemberIds"]}
     )
 
-    assert (result["createdPlayerCount"], result["createdMemberCount"]) == (2, 1)
-    assert len((await get_member(admin_client, "paz@example.com"))["playerIds"]) == 2
     assert [email.recipient for email in await mailbox.receive_emails()] == ["paz@example.com"]
 
 

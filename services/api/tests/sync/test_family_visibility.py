@@ -51,7 +51,8 @@ async def test_staff_only_data_is_in_no_response_to_a_family(
     assert [value for value in restricted_values if value in family_text] == []
 
 
-async def test_family_roster_holds_only_its_children(family_client, linked_player, player):
+@pytest.mark.usefixtures("player")
+async def test_family_roster_holds_only_its_children(family_client, linked_player):
     roster = await family_client.get_roster()
 
     assert list_ids(roster["players"]) == [linked_player.id]

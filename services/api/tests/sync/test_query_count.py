@@ -27,7 +27,8 @@ async def test_full_sync_query_count_is_independent_of_division_size(resources, 
     assert query_counts[0] == query_counts[1]
 
 
-async def test_unchanged_sync_runs_two_queries(resources, coach_client, training_session, tour):
+@pytest.mark.usefixtures("training_session", "tour")
+async def test_unchanged_sync_runs_two_queries(resources, coach_client):
     since = await coach_client.get_revision()
 
     query_count = await count_statements(resources, coach_client.get_changes(since))

@@ -74,7 +74,8 @@ async def test_invalid_tour_returns_422(admin_client, overrides):
     assert response.status_code == 422
 
 
-async def test_tour_count_is_limited(admin_client, tour, monkeypatch):
+@pytest.mark.usefixtures("tour")
+async def test_tour_count_is_limited(admin_client, monkeypatch):
     monkeypatch.setattr(service, "MAX_TOUR_COUNT", 1)
 
     response = await admin_client.post("/tours", json=build_new_tour())
@@ -109,16 +110,24 @@ async def test_deleting_a_tour_deletes_only_its_files(
     assert [path.name for path in upload_directory.iterdir()] == [retained.file_key]
 
 
-async def test_family_sees_the_traveler_count_and_only_its_own_answer(
+async def test_traveler_count_includes_only_active_players_who_answered_yes(
     coach_client, family_client, division, tour, player, linked_player
 ):
     inactive_player = await division.create_player(active=False)
     for traveler, answer in [(player, "yes"), (inactive_player, "yes"), (linked_player, "no")]:
         await coach_client.apply_mutation(build_set_tour_response(tour, traveler, answer))
 
+    assert (await family_client.get_tour(tour.id))["travelerCount"] == 1
+
+
+async def test_family_sees_only_the_answers_of_its_children(
+    coach_client, family_client, tour, player, linked_player
+):
+    for traveler in [player, linked_player]:
+        await coach_client.apply_mutation(build_set_tour_response(tour, traveler, "yes"))
+
     aggregate = await family_client.get_tour(tour.id)
 
-    assert aggregate["travelerCount"] == 1
     assert list_ids(aggregate["responses"], "playerId") == [linked_player.id]
 
 

@@ -31,7 +31,8 @@ def get_block_titles(live_state):
     return tuple(block and block["title"] for block in blocks)
 
 
-async def test_planned_session_has_no_current_block(family_client, training_session, blocks):
+@pytest.mark.usefixtures("blocks")
+async def test_planned_session_has_no_current_block(family_client, training_session):
     live_state = await get_live_state(family_client, training_session)
 
     assert get_block_titles(live_state) == (None, "Warm-up")

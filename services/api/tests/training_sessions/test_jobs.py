@@ -43,7 +43,8 @@ async def test_next_sync_holds_the_end_time(resources, coach_client, overdue_ses
     assert duration == timedelta(hours=24)
 
 
-async def test_idle_job_keeps_the_revision(resources, coach_client, training_session):
+@pytest.mark.usefixtures("training_session")
+async def test_idle_job_keeps_the_revision(resources, coach_client):
     revision = await coach_client.get_revision()
 
     await end_overdue_sessions(resources)

@@ -1,3 +1,5 @@
+import pytest
+
 from ruckcall.training_sessions.aggregate import PAGE_SIZE
 from tests.support.identifiers import list_ids
 from tests.support.times import build_past_time
@@ -7,7 +9,8 @@ async def get_page(client, **params):
     return (await client.get("/sessions", params=params)).raise_for_status().json()
 
 
-async def test_page_lists_past_sessions_latest_first(division, coach_client, training_session):
+@pytest.mark.usefixtures("training_session")
+async def test_page_lists_past_sessions_latest_first(division, coach_client):
     ended = await division.create_training_session(starts_at=build_past_time(9), status="ended")
     cancelled = await division.create_training_session(
         starts_at=build_past_time(10), status="cancelled"
