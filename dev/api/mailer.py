@@ -1,4 +1,5 @@
 import json
+import os
 import re
 import time
 from dataclasses import asdict
@@ -15,7 +16,7 @@ class DirectoryMailer:
         self._directory = directory
 
     def send_email(self, email: Email) -> None:
-        partial_path = self._directory / f"{time.time_ns()}.partial"
+        partial_path = self._directory / f"{time.time_ns()}-{os.getpid()}.partial"
         partial_path.write_text(json.dumps(asdict(email)))
         partial_path.rename(partial_path.with_suffix(".json"))
         links = re.findall(r"https?://\S+", email.text)

@@ -42,7 +42,7 @@ HEALTH_NOTES_BY_NAME = {
 
 
 def get_player_name(index: int) -> str:
-    """Return a listed name, or past the list a new pairing of its first names and surnames."""
+    """Return the name at `index`. Past the end of the list, names repeat with a second surname."""
     round_index, name_index = divmod(index, len(PLAYER_NAMES))
     if round_index == 0:
         return PLAYER_NAMES[name_index]

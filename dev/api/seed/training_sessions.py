@@ -23,12 +23,13 @@ MAIN_LOCATION = "Main ground, pitch 2"
 # Tuesday evening and Saturday morning.
 SLOT_BY_WEEKDAY = {1: (time(18), "School 3G pitch"), 5: (time(10), MAIN_LOCATION)}
 BLOCKS = [("Warm-up", 15), ("Ruck technique", 20), ("Small-sided games", 30), ("Cool-down", 10)]
+SESSION_DURATION = timedelta(minutes=sum(minutes for _title, minutes in BLOCKS))
 ABSENCE_NOTES = ["Sore ankle, back next week", None, "Family birthday", None, None]
 TEAM_COUNT = 3
 
 
 def iterate_weekly_slots(*, day_step: int) -> Iterator[tuple[datetime, str]]:
-    """Yield `(starts_at, location)` after today, or before today when `day_step` is -1."""
+    """Yield `(starts_at, location)` from two days ahead, or two days ago when `day_step` is -1."""
     today = get_current_time().astimezone(ZoneInfo(TIME_ZONE)).date()
     for day_offset in count(2 * day_step, day_step):
         day = today + timedelta(days=day_offset)
@@ -49,7 +50,8 @@ def build_blocks(session: TrainingSessionModel) -> Iterator[BlockModel]:
         block = BlockModel(session_id=session.id, order=order, title=title, minutes=minutes)
         if session.status == SessionStatus.ENDED:
             block.started_at = started_at
-            block.ended_at = started_at = started_at + timedelta(minutes=minutes)
+            block.ended_at = started_at + timedelta(minutes=minutes)
+            started_at = block.ended_at
         yield block
 
 
@@ -78,8 +80,9 @@ def build_teams(
 ) -> Iterator[Model]:
     for order, name in enumerate(list(BibColor)[:TEAM_COUNT]):
         coach = roster.staff[(order + 1) % len(roster.staff)]
-        team = TeamModel(id=uuid4(), session_id=session.id, order=order, name=name)
-        team.coach_id = coach.id
+        team = TeamModel(
+            id=uuid4(), session_id=session.id, order=order, name=name, coach_id=coach.id
+        )
         yield team
         for player in players[order::TEAM_COUNT]:
             yield TeamPlayerModel(
@@ -97,18 +100,19 @@ def build_past_rows(*, roster: SeededRoster, session_count: int) -> Iterator[Mod
         session = build_session(roster, *slot)
         session.status = SessionStatus.ENDED
         session.started_at = session.starts_at
-        session.ended_at = session.starts_at + timedelta(minutes=75)
+        session.ended_at = session.starts_at + SESSION_DURATION
         session.teams_published = True
         # The last two players of the roster have missed the most recent sessions.
         candidates = roster.players[:-2] if index < 4 else roster.players
-        coming = random.sample(candidates, round(len(candidates) * random.uniform(0.72, 0.95)))
+        confirmed_count = round(len(candidates) * random.uniform(0.72, 0.95))
+        confirmed_players = random.sample(candidates, confirmed_count)
         yield session
         yield from build_blocks(session)
-        yield from build_teams(roster=roster, session=session, players=coming)
+        yield from build_teams(roster=roster, session=session, players=confirmed_players)
         yield from build_responses(
-            roster=roster, session=session, players=coming, answer=Answer.YES
+            roster=roster, session=session, players=confirmed_players, answer=Answer.YES
         )
-        for player in coming:
+        for player in confirmed_players:
             yield AttendanceModel(
                 session_id=session.id,
                 player_id=player.id,
