@@ -15,7 +15,7 @@ import type { DivisionData } from '@/sync/state';
 import accounts from '../accounts.json';
 import { InMemoryDivision } from './in-memory-division';
 
-/** Signs in the family member. */
+/** Signs in the family member, once per InMemoryApi. */
 export const MAGIC_TOKEN = 'in-memory-magic-token';
 
 export function buildErrorResponse(status: number, code: ErrorCode): Response {
@@ -26,11 +26,12 @@ export function buildErrorResponse(status: number, code: ErrorCode): Response {
 export class InMemoryApi {
   delayMs = 0;
   isOffline = false;
-  /** Answers 403 to every authenticated request. */
+  /** Responds with HTTP 403 to every authenticated request. */
   isForbidden = false;
   readonly division: InMemoryDivision;
   readonly memberIdByToken = new Map<string, string>();
   readonly fileKeys = new Set<string>();
+  private readonly unusedMagicTokens = new Set([MAGIC_TOKEN]);
   private tokenCount = 0;
 
   constructor(data: DivisionData) {
@@ -50,7 +51,8 @@ export class InMemoryApi {
     }
     if (pathname === '/auth/magic') {
       const { token } = (await request.json()) as MagicRequest;
-      return this.buildSignInResponse(token === MAGIC_TOKEN ? 'family' : undefined);
+      const isValid = this.unusedMagicTokens.delete(token);
+      return this.buildSignInResponse(isValid ? 'family' : undefined);
     }
     return this.handleMemberRequest(request);
   };

@@ -3,13 +3,14 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { TAB_ROLE } from '@/components/ui/touchable';
 import { en } from '@/i18n/en';
 import accounts from '@dev/accounts.json';
-import { MAGIC_TOKEN } from '@dev/stand-ins/in-memory-api';
+import { buildErrorResponse, MAGIC_TOKEN } from '@dev/stand-ins/in-memory-api';
 import {
   advanceScreenTime,
   preparePhone,
   pressControl,
   renderApp,
 } from '@tests/support/render-app';
+import { startApi, startPhone } from '@tests/support/test-phone';
 
 const REFUSAL_TEXT = 'Invitation not found or expired';
 
@@ -88,6 +89,21 @@ describe('a magic link', () => {
 
     expect(getHomeTab()).toBeSelected();
     expect(screen.queryByRole(TAB_ROLE, { name: en.common.tabs.players })).not.toBeOnTheScreen();
+  });
+
+  it('signs in on a second Continue after the user declined to discard unsent changes', async () => {
+    const phone = await startPhone(startApi(), 'coach');
+    phone.handlerByPath.set('/outbox', () => buildErrorResponse(503, 'server_error'));
+    await phone.markPlayers(['ada']);
+    phone.memberSession.stop();
+    jest.spyOn(phone.device.services, 'requestConfirmation').mockResolvedValueOnce(false);
+    await openLinkInRunningApp(phone);
+    await pressControl(en.common.continue);
+
+    await pressControl(en.common.continue);
+
+    expect(screen.queryByText(REFUSAL_TEXT)).not.toBeOnTheScreen();
+    expect(getHomeTab()).toBeSelected();
   });
 
   it('shows the refusal for an unknown token', async () => {
