@@ -18,6 +18,8 @@ describe('openFile', () => {
   it('rejects when no viewer handles the content type', async () => {
     viewDocument.mockRejectedValueOnce(new Error('UNABLE_TO_OPEN_FILE_TYPE'));
 
-    await expect(openFile('file:///passport.pdf', 'application/pdf')).rejects.toThrow();
+    await expect(openFile('file:///passport.pdf', 'application/pdf')).rejects.toThrow(
+      'UNABLE_TO_OPEN_FILE_TYPE',
+    );
   });
 });

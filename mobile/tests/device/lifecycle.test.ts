@@ -39,12 +39,12 @@ describe('subscribeToForeground', () => {
     ['active', [true]],
     ['background', [false]],
     ['inactive', []],
-  ] as const)('reports the app state %s as %j', (state, expectedValues) => {
+  ])('reports the app state %s as %j', (state, expectedValues) => {
     const listener = jest.fn();
     createLifecycle().subscribeToForeground(listener);
-    const emitState = jest.mocked(AppState.addEventListener).mock.lastCall?.[1];
+    const [, emitState] = AppState.addEventListener.mock.lastCall;
 
-    emitState?.(state);
+    emitState(state);
 
     expect(listener.mock.calls.flat()).toEqual(expectedValues);
   });

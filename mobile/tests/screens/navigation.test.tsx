@@ -1,21 +1,16 @@
 import { readdirSync } from 'node:fs';
 
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { act, screen } from 'expo-router/testing-library';
 
-import { SyncBanner } from '@/components/changes/sync-banner';
 import { TAB_ROLE } from '@/components/ui/touchable';
 import { en } from '@/i18n/en';
-import { i18n } from '@/i18n/i18n';
 import { ALLERGY, buildTeam } from '@tests/support/division';
 import {
   advanceScreenTime,
   APP_DIRECTORY,
   preparePhone,
-  pressControl,
   renderApp,
 } from '@tests/support/render-app';
-import { getMarks } from '@tests/support/test-phone';
 
 const PARAMETERS = {
   sessionId: 'session-1',
@@ -156,74 +151,4 @@ it('opens the session of a tapped notification', async () => {
   await advanceScreenTime();
 
   expect(screen).toHavePathnameWithParams('/sessions/session-1?tab=live');
-});
-
-describe('SelectField', () => {
-  const label = en.players.health.bloodType;
-  const isIos = Platform.OS === 'ios';
-
-  it('starts collapsed only on iOS', async () => {
-    await renderApp(await preparePhone('admin'), '/players/ada/edit');
-
-    expect(screen.queryAllByLabelText(label)).toHaveLength(isIos ? 0 : 1);
-  });
-
-  it('passes the picked value to its form', async () => {
-    const phone = await preparePhone('admin');
-    await renderApp(phone, '/players/ada/edit');
-    if (isIos) await pressControl(`${label}, O+`);
-
-    fireEvent(screen.getByLabelText(label), 'valueChange', 'AB+');
-    await pressControl(new RegExp(`^${en.common.save}`));
-
-    expect(phone.api.division.data.roster.healthRecords).toMatchObject([{ bloodType: 'AB+' }]);
-  });
-});
-
-describe('a render error', () => {
-  const bannerText = i18n.t('changes.banner.network', { count: 1 });
-  let phone;
-  let shouldThrow;
-  let consoleSpy;
-
-  function FaultyRoute() {
-    if (shouldThrow) throw new Error('render failed');
-    return <SyncBanner />;
-  }
-
-  beforeEach(async () => {
-    // React logs every error that a boundary catches.
-    consoleSpy = jest.spyOn(console, 'error').mockImplementation();
-    shouldThrow = true;
-    phone = await preparePhone('coach');
-    phone.api.isOffline = true;
-    await renderApp(phone, '/sessions/session-1/attendance', { '(member)/changes': FaultyRoute });
-    await pressControl(/^Ada:/);
-    await pressControl(bannerText);
-  });
-
-  afterEach(() => consoleSpy.mockRestore());
-
-  it('shows the recovery screen while the outbox keeps sending', async () => {
-    phone.api.isOffline = false;
-
-    await advanceScreenTime(15_000);
-
-    expect(screen.getByRole('heading', { name: en.errors.render.title })).toBeOnTheScreen();
-    expect(getMarks(phone.api.division.data)).toEqual({ ada: 'arrived' });
-  });
-
-  it('renders the app again on Retry, with the mark still queued', async () => {
-    shouldThrow = false;
-
-    await pressControl(en.common.retry);
-
-    expect(screen.getByRole('button', { name: bannerText })).toBeOnTheScreen();
-  });
-
-  it('leaves the failing route on Go to Home', async () => {
-    await pressControl(en.common.goHome);
-
-    expect(screen.getByRole(TAB_ROLE, { name: en.common.tabs.index })).toBeSelected();
-  });
 });

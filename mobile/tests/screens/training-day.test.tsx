@@ -194,6 +194,7 @@ describe('a live session', () => {
 
   it('cancels the alarm when the session ends', async () => {
     const phone = await openLiveTab('head_coach');
+    expect(listAlarms(phone)).toHaveLength(1);
 
     await pressControl(en.live.end);
 

@@ -60,6 +60,7 @@ it('shows none for a past session', async () => {
 
   await advanceTime(100);
 
+  expect(phone.state.view.trainingSessions).toHaveLength(2);
   expect(listNotifications()).toEqual([]);
 });
 

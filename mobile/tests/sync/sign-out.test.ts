@@ -161,8 +161,14 @@ describe('signing out', () => {
 
     await phone.runtime.signOut();
     await deliverResponse();
+
     expect(await phone.readCacheText()).toBe('');
+  });
+
+  it('persists across a restart with no signal', async () => {
     api.isOffline = true;
+
+    await phone.runtime.signOut();
     await phone.launchApp();
 
     expect(phone.memberSession).toBeNull();
@@ -181,7 +187,7 @@ describe('signing out', () => {
     expect(phone.device.storedFiles.size).toBe(0);
   });
 
-  it('holds after a restart when the keychain failed to delete the token', async () => {
+  it('persists across a restart when the keychain failed to delete the token', async () => {
     jest
       .spyOn(phone.device.services.secureStorage, 'deleteItem')
       .mockRejectedValue(new Error('keychain is locked'));
