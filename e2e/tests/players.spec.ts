@@ -130,5 +130,5 @@ test('adding a player with an existing name and birth year asks first', async ({
   await phone.getByLabel('Birth year').fill(String(birthYear));
   await getButton(phone, 'Save player').click();
 
-  await expect(phone.getByRole('alertdialog', { name: 'Already on the roster' })).toBeVisible();
+  await expect(phone.getByRole('alertdialog', { name: 'Already in the squad' })).toBeVisible();
 });

@@ -22,7 +22,7 @@ export const attendance = {
     open: 'Add someone who turned up',
     title: 'Who turned up?',
     name: 'Player’s name',
-    hint: 'Not on the roster? Type their name to add them as a trial player.',
+    hint: 'Not in the squad? Type their name to add them as a trial player.',
     addTrial: 'Add “{{name}}” as a trial player',
   },
 };

@@ -6,7 +6,7 @@ export const changes = {
   waiting: 'Waiting to send',
   discardAll: 'Discard all',
   lastUpdated: 'Last updated {{day}}, {{time}}',
-  unknownPlayer: 'A player',
+  unknownPlayer: '(deleted player)',
   unknownDay: 'an earlier day',
   empty: {
     title: 'All sent',

@@ -3,7 +3,8 @@ export const settings = {
   account: 'Account',
   preferences: 'Preferences',
   language: 'Language',
-  emailLanguageUnchanged: 'Emails keep their language until you choose it again with signal.',
+  emailLanguageUnchanged:
+    'Emails are still in the old language. Choose again when you have signal.',
   appearance: 'Appearance',
   appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
   membersHint: 'Invitations, roles and family links',

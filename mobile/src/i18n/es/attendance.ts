@@ -24,8 +24,8 @@ export const attendance: typeof english = {
     message: 'Pasa jugadores a este equipo desde la pestaña Equipos.',
   },
   markRestAbsent: 'Marcar al resto como ausente',
-  markedAbsent_one: '{{count}} jugador marcado ausente',
-  markedAbsent_other: '{{count}} jugadores marcados ausentes',
+  markedAbsent_one: '{{count}} jugador marcado como ausente',
+  markedAbsent_other: '{{count}} jugadores marcados como ausentes',
   hasNoTeam: '{{name}} aún no tiene equipo',
   walkUp: {
     open: 'Agregar a alguien que vino',

@@ -28,8 +28,8 @@ export const changes: typeof english = {
     sending_other: 'Enviando {{count}} cambios',
   },
   failures: {
-    network: 'Sin conexión. Ruckcall sigue intentando solo.',
-    server: 'Ruckcall no responde. Este teléfono sigue intentando solo.',
+    network: 'Sin conexión. Ruckcall seguirá intentándolo.',
+    server: 'Ruckcall no responde. Este teléfono seguirá intentándolo.',
     storage: 'Este teléfono no puede guardar. Libera espacio.',
   },
   conflict: {

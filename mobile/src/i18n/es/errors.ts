@@ -45,7 +45,7 @@ export const errors: typeof english = {
     wrong_password: 'Esa no es tu contraseña actual.',
     last_admin: 'La división necesita un administrador. Primero nombra a otra persona.',
     member_already_active: 'Esa persona ya se unió.',
-    member_not_staff: 'Esa persona ya no es parte del cuerpo técnico.',
+    member_not_staff: 'Esa persona ya no es parte del staff.',
     unknown_position: 'Ese puesto cambió de nombre o se quitó.',
     session_cancelled: 'Ese entrenamiento se canceló.',
     session_ended: 'Ese entrenamiento ya había terminado.',
@@ -65,7 +65,7 @@ export const errors: typeof english = {
       'Ese archivo pesa más de 2 MB. Quita imágenes u otras hojas e inténtalo de nuevo.',
     roster_too_many_rows: 'Tiene más de 1000 filas. Divídelo e importa cada parte.',
     roster_workbook_too_large:
-      'Ese libro es demasiado grande. Guarda la hoja del plantel como CSV.',
+      'Ese archivo de Excel es demasiado grande. Guarda la hoja del plantel como CSV.',
     roster_legacy_workbook:
       'Es un archivo de Excel antiguo o con contraseña. Guárdalo como XLSX o CSV sin contraseña.',
     roster_unsupported_format: 'Solo se pueden importar archivos CSV y XLSX.',

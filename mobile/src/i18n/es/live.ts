@@ -18,7 +18,7 @@ export const live: typeof english = {
   notStartedHint: 'El reloj aparece aquí cuando el entrenador principal da inicio.',
   startsAt: 'Empieza a las {{time}}',
   underWay: 'Entrenamiento en curso',
-  planComplete: 'Plan completo',
+  planComplete: 'Plan cumplido',
   noPlan: 'Sin bloques',
   fullTime: 'Final',
   endedAt: 'Terminó a las {{time}}',

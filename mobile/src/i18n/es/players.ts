@@ -14,7 +14,7 @@ export const players: typeof english = {
   incompleteRecord: 'Ficha por completar',
   level: 'Nivel',
   levelNumber: 'Nivel {{level}}',
-  levelHint: 'De 1, recién empieza, a 5. Las familias nunca lo ven.',
+  levelHint: 'De 1 (recién empieza) a 5. Las familias nunca lo ven.',
   position: 'Puesto',
   noPosition: 'Sin puesto',
   groups: { trial: 'Por completar', active: 'Plantel', inactive: 'Inactivos' },

@@ -8,7 +8,7 @@ export const sessions: typeof english = {
   newSessionShort: 'Nuevo',
   edit: 'Editar entrenamiento',
   cancelled: 'Cancelado',
-  ended: 'Terminó',
+  ended: 'Terminado',
   endedNotice: 'Este entrenamiento terminó',
   endedForAdmin: 'Terminó. Solo un administrador puede cambiarlo.',
   attendedCount_one: '{{count}} presente',

@@ -6,7 +6,7 @@ export const settings: typeof english = {
   preferences: 'Preferencias',
   language: 'Idioma',
   emailLanguageUnchanged:
-    'Los correos siguen en el idioma anterior hasta que lo elijas con conexión.',
+    'Los correos siguen en el idioma anterior. Vuelve a elegir cuando tengas conexión.',
   appearance: 'Apariencia',
   appearances: { system: 'Sistema', light: 'Clara', dark: 'Oscura' },
   membersHint: 'Invitaciones, roles y familias',
@@ -51,7 +51,7 @@ export const settings: typeof english = {
   password: {
     title: 'Cambiar contraseña',
     current: 'Contraseña actual',
-    new: 'Contraseña nueva',
+    new: 'Nueva contraseña',
     forgotten: '¿La olvidaste? Cierra sesión y pide un enlace para ingresar.',
     consequence: 'Se cerrará la sesión en tus otros teléfonos.',
     changed: 'Contraseña cambiada',
