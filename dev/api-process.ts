@@ -5,11 +5,11 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
-export const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'services/api/.venv/bin/python');
+const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'services/api/.venv/bin/python');
 
 const HEALTH_POLL_INTERVAL_MS = 200;
 
-export function hasExited(child: ChildProcess): boolean {
+function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
 
@@ -24,7 +24,7 @@ async function isHealthy(port: number): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-/** Starts the API's dev entry. Resolves once it answers, and rejects with one line if it cannot. */
+/** Starts the API's dev entry. Resolves once /healthz responds. Rejects with stderr if it exits. */
 export async function startDevApi(
   port: number,
   flags: readonly string[],

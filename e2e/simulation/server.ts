@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 
 import { startDevApi } from '../../dev/api-process';
 import { API_PORT } from '../support/environment';
+import { requestJson } from '../support/request-json';
 
 const SIMULATION_PORT = API_PORT + 3;
 export const SIMULATION_API_URL = `http://127.0.0.1:${SIMULATION_PORT}`;
@@ -14,19 +15,13 @@ export function startServer() {
   });
 }
 
-async function requestJson({ token }, method, path, body?) {
-  const response = await fetch(SIMULATION_API_URL + path, {
-    method,
-    headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` },
-    body: JSON.stringify(body),
-  });
-  if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}`);
-  return response.status === 204 ? null : response.json();
+function sendRequest({ token }, method, path, body?) {
+  return requestJson(method, path, { body, token, apiUrl: SIMULATION_API_URL });
 }
 
 /** Returns the signed-in accounts, by role, of a division with six players, two sessions and a tour. */
 export async function seedSmallDivision() {
-  const accounts = await requestJson({}, 'POST', '/dev/divisions', { isEmpty: true });
+  const accounts = await sendRequest({}, 'POST', '/dev/divisions', { isEmpty: true });
   const { admin, family } = accounts;
   const players = ['Ada', 'Ben', 'Cai', 'Dev', 'Eli', 'Fay'].map((name) => ({
     id: randomUUID(),
@@ -44,13 +39,13 @@ export async function seedSmallDivision() {
   ].map((payload) => ({ id: randomUUID(), createdAt: new Date(), payload }));
 
   // The dev mailer would print every session email.
-  await requestJson(family, 'PATCH', '/account', { sessionEmailsEnabled: false });
-  await requestJson(admin, 'PATCH', '/division', { positions: [{ name: 'Forward' }] });
-  await requestJson(admin, 'POST', '/outbox', { items });
-  await requestJson(admin, 'PATCH', `/members/${family.memberId}`, {
+  await sendRequest(family, 'PATCH', '/account', { sessionEmailsEnabled: false });
+  await sendRequest(admin, 'PATCH', '/division', { positions: [{ name: 'Forward' }] });
+  await sendRequest(admin, 'POST', '/outbox', { items });
+  await sendRequest(admin, 'PATCH', `/members/${family.memberId}`, {
     playerIds: [players[0].id, players[1].id],
   });
-  await requestJson(admin, 'POST', '/tours', {
+  await sendRequest(admin, 'POST', '/tours', {
     id: randomUUID(),
     name: 'Cardiff',
     departDate: addDays(new Date(), 60).toISOString().slice(0, 10),
@@ -62,6 +57,6 @@ export async function seedSmallDivision() {
 }
 
 export async function fetchFullSync(account) {
-  const { roster, trainingSessions, tours } = await requestJson(account, 'GET', '/sync');
+  const { roster, trainingSessions, tours } = await sendRequest(account, 'GET', '/sync');
   return { roster, trainingSessions, tours };
 }

@@ -2,21 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { API_URL } from './environment';
-
-export async function requestJson(method, path, { body, token } = {}) {
-  const response = await fetch(API_URL + path, {
-    method,
-    headers: {
-      'Content-Type': 'application/json',
-      ...(token && { Authorization: `Bearer ${token}` }),
-    },
-    body: body && JSON.stringify(body),
-  });
-  if (!response.ok)
-    throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
-  return response.status === 204 ? null : response.json();
-}
+import { requestJson } from './request-json';
 
 /** A seeded member. Tests use its methods to arrange data and to read the server's state. */
 export class Account {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 const BIB_ORDER = ['blue', 'red', 'yellow', 'green', 'orange', 'purple', 'black', 'white'];
 
-/** Deals the next session's confirmed players into teams. `coach` gets the blue one. */
+/** Distributes the next session's confirmed players into teams. `coach` gets the blue one. */
 export async function createTeams(
   { headCoach, coach },
   { teamCount = 3, isPublished = true } = {},

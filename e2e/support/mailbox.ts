@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { requestJson } from './api-client';
+import { requestJson } from './request-json';
 
 /** Returns the first email to `recipient` whose subject matches. */
 export async function waitForEmail(recipient, subjectPattern) {

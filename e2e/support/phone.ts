@@ -1,6 +1,6 @@
 import { API_URL, PREVIEW_URL } from './environment';
 
-/** Returns the browser storage of a phone that talks to `apiUrl`. */
+/** Returns the browser storage of a phone that sends its requests to `apiUrl`. */
 export function buildStorageState(apiUrl = API_URL) {
   return {
     cookies: [],
@@ -15,7 +15,7 @@ export async function submitSignIn(phone, { email, password }) {
   await phone.getByRole('button', { name: /^(Sign in|Ingresar)$/ }).click();
 }
 
-/** Cuts the connection to the API only, so that the app can still be restarted. */
+/** Aborts requests to the API only, so that the app can still be restarted. */
 export async function disconnectPhone(phone) {
   await phone.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
   await phone.evaluate(() => window.dispatchEvent(new Event('offline')));
@@ -50,6 +50,20 @@ export function getButton(scope, name) {
 
 export function openTab(phone, name) {
   return phone.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Goes from Home to the next session, and selects its tab `tabName` when one is given. */
+export async function openNextSession(phone, tabName?) {
+  await phone.getByRole('button', { name: 'Next session' }).click();
+  if (tabName) await openTab(phone, tabName);
+  return phone;
+}
+
+/** Goes from Home to Settings and presses the row `name`. */
+export async function openSetting(phone, name) {
+  await getButton(phone, 'Settings').click();
+  await phone.getByRole('button', { name }).click();
+  return phone;
 }
 
 export function confirmDialog(phone, label) {

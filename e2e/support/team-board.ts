@@ -1,10 +1,8 @@
-import { openTab } from './phone';
+import { openNextSession } from './phone';
 
 /** Goes from Home to the next session's Teams tab, and returns `phone`. */
-export async function openBoard(phone) {
-  await phone.getByRole('button', { name: 'Next session' }).click();
-  await openTab(phone, 'Teams');
-  return phone;
+export function openBoard(phone) {
+  return openNextSession(phone, 'Teams');
 }
 
 export function getTeamColumn(phone, bib) {

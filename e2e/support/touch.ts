@@ -5,7 +5,7 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Holds a finger on `player` until the board lifts it. */
+/** Long-presses `player` until the drag starts. */
 export async function startTouchDrag(phone, player) {
   const devTools = await phone.context().newCDPSession(phone);
   const dispatchTouch = (type, ...touchPoints) =>
@@ -14,7 +14,7 @@ export async function startTouchDrag(phone, player) {
   await dispatchTouch('touchStart', await getCenter(player));
   await expect(phone.getByTestId('drag-preview')).toBeVisible();
 
-  // The gesture reports a position from its second move on, as a real finger always provides.
+  // The pan gesture reports a position only from its second touchMove event on.
   async function moveToPoint({ x, y }) {
     await dispatchTouch('touchMove', { x: x - 1, y });
     await dispatchTouch('touchMove', { x, y });

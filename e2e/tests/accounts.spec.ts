@@ -7,15 +7,11 @@ import {
   confirmDialog,
   disconnectPhone,
   getButton,
+  openSetting,
   openTab,
   restartApp,
   submitSignIn,
 } from '../support/phone';
-
-async function openSetting(phone, name) {
-  await getButton(phone, 'Settings').click();
-  await phone.getByRole('button', { name }).click();
-}
 
 test('a user who deactivates their account is signed out and cannot sign in again', async ({
   openPhone,
@@ -23,8 +19,9 @@ test('a user who deactivates their account is signed out and cannot sign in agai
   const { coach } = await seedDivision({ isEmpty: true });
   const phone = await openPhone(coach);
   await openSetting(phone, 'Deactivate account');
-
+  // Settings has a button of the same name, so the next screen must be open first.
   await expect(phone.getByRole('checkbox')).toBeVisible();
+
   await getButton(phone, 'Deactivate account').click();
   await confirmDialog(phone, 'Deactivate');
   await submitSignIn(phone, coach);

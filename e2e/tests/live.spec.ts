@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { addWeeks } from 'date-fns/addWeeks';
 
 import { seedDivision } from '../support/api-client';
 import { createSession, startSession } from '../support/arrangements';
@@ -8,14 +9,12 @@ import {
   confirmDialog,
   disconnectPhone,
   getButton,
-  openTab,
+  openNextSession,
   reconnectPhone,
 } from '../support/phone';
 
-async function openLiveTab(phone) {
-  await phone.getByRole('button', { name: 'Next session' }).click();
-  await openTab(phone, 'Live');
-  return phone;
+function openLiveTab(phone) {
+  return openNextSession(phone, 'Live');
 }
 
 test("the head coach's advance shows the new block on another phone", async ({ openPhone }) => {
@@ -70,7 +69,7 @@ test('a session started and ended offline ends on the server', async ({ openPhon
 
 test("starting next week's session asks first", async ({ openPhone }) => {
   const { headCoach } = await seedDivision({ isEmpty: true });
-  await createSession(headCoach, { startsAt: new Date(Date.now() + 7 * 86_400_000) });
+  await createSession(headCoach, { startsAt: addWeeks(new Date(), 1) });
   const phone = await openLiveTab(await openPhone(headCoach));
 
   await getButton(phone, 'Start session').click();

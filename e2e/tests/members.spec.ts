@@ -8,13 +8,12 @@ import {
   confirmDialog,
   disconnectPhone,
   getButton,
+  openSetting,
   openTab,
 } from '../support/phone';
 
-async function openMembers(phone) {
-  await getButton(phone, 'Settings').click();
-  await phone.getByRole('button', { name: 'Members' }).click();
-  return phone;
+function openMembers(phone) {
+  return openSetting(phone, 'Members');
 }
 
 test('an invited parent joins and can answer for the linked child', async ({ openPhone }) => {

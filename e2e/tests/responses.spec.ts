@@ -4,14 +4,10 @@ import { seedDivision } from '../support/api-client';
 import { createSession, startSession } from '../support/arrangements';
 import { test } from '../support/fixtures';
 import { getFirstLink, waitForEmail } from '../support/mailbox';
-import { getButton, getVisibleText } from '../support/phone';
+import { getButton, getVisibleText, openNextSession } from '../support/phone';
 
 function getCount(phone, name) {
   return phone.getByLabel(name, { exact: true }).filter({ visible: true }).last();
-}
-
-function openResponses(phone) {
-  return phone.getByRole('button', { name: 'Next session' }).click();
 }
 
 test('Responses counts 12 coming, 3 not coming and 5 unanswered of 20 players', async ({
@@ -27,7 +23,7 @@ test('Responses counts 12 coming, 3 not coming and 5 unanswered of 20 players', 
   );
   const phone = await openPhone(headCoach);
 
-  await openResponses(phone);
+  await openNextSession(phone);
 
   await expect(phone.getByRole('group', { name: /: \d+$/ })).toHaveText([
     '12Coming',
@@ -53,7 +49,7 @@ test("staff read a family's note", async ({ openPhone }) => {
   await familyPhone.getByRole('textbox').fill('Ten minutes late');
   await getButton(familyPhone, 'Save').click();
 
-  await openResponses(coachPhone);
+  await openNextSession(coachPhone);
   await expect(getVisibleText(coachPhone, '“Ten minutes late”')).toBeVisible();
 });
 
@@ -61,7 +57,7 @@ test('a family sees which coach answered on its behalf', async ({ openPhone }) =
   const { coach, family } = await seedDivision();
   const [coachPhone, familyPhone] = await Promise.all([openPhone(coach), openPhone(family)]);
 
-  await openResponses(coachPhone);
+  await openNextSession(coachPhone);
   await coachPhone.getByRole('radio', { name: 'Orla Doyle: Not coming' }).click();
 
   await expect(familyPhone.getByText('Answered by Sam')).toBeVisible();
@@ -103,7 +99,7 @@ test("an answer on the email's web page changes the count in the app", async ({
 test('"Remind families" emails a family about its unanswered child', async ({ openPhone }) => {
   const { headCoach, family } = await seedDivision({ playerCount: 4 });
   const phone = await openPhone(headCoach);
-  await openResponses(phone);
+  await openNextSession(phone);
 
   await getButton(phone, 'Remind families').click();
 

@@ -61,23 +61,30 @@ test('an unreadable value names its row and column', async ({ openPhone }) => {
   await expect(phone.getByText('Row 2 · Level')).toBeVisible();
 });
 
-test('a new family link to an existing player waits for its own confirmation', async ({
-  openPhone,
-}) => {
-  const { admin } = await seedDivision({ playerCount: 1 });
-  const { birthYear } = await admin.findPlayer('Finn Doyle');
-  const phone = await openImport(await openPhone(admin));
-  await pasteCells(phone, [
-    ['Name', 'Birth year', 'Parent email'],
-    ['Finn Doyle', birthYear, 'uncle@example.com'],
-  ]);
-  await expect(phone.getByRole('checkbox')).toBeVisible();
-  await expect(getButton(phone, 'Import')).toBeDisabled();
+test.describe('a new family link to an existing player', () => {
+  let phone;
 
-  await phone.getByRole('checkbox', { name: 'uncle@example.com' }).click();
-  await getButton(phone, 'Import').click();
+  test.beforeEach(async ({ openPhone }) => {
+    const { admin } = await seedDivision({ playerCount: 1 });
+    const { birthYear } = await admin.findPlayer('Finn Doyle');
+    phone = await openImport(await openPhone(admin));
+    await pasteCells(phone, [
+      ['Name', 'Birth year', 'Parent email'],
+      ['Finn Doyle', birthYear, 'uncle@example.com'],
+    ]);
+  });
 
-  await expect(getButton(phone, 'Send invitation')).toBeVisible();
+  test('cannot be imported without its own confirmation', async () => {
+    await expect(phone.getByRole('checkbox', { name: 'uncle@example.com' })).not.toBeChecked();
+    await expect(getButton(phone, 'Import')).toBeDisabled();
+  });
+
+  test('is imported once confirmed', async () => {
+    await phone.getByRole('checkbox', { name: 'uncle@example.com' }).click();
+    await getButton(phone, 'Import').click();
+
+    await expect(getButton(phone, 'Send invitation')).toBeVisible();
+  });
 });
 
 test('a header row with no players below it can be undone', async ({ openPhone }) => {

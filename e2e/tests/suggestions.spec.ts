@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { seedDivision } from '../support/api-client';
 import { createTeams, markArrivals } from '../support/arrangements';
 import { test } from '../support/fixtures';
-import { getButton, restartApp } from '../support/phone';
+import { getButton, openSetting, restartApp } from '../support/phone';
 import { getTeamColumn, openBoard } from '../support/team-board';
 
 const SUGGESTION_TITLE = 'Red has 8 of the 10 it needs';
@@ -32,8 +32,7 @@ test('a team below the minimum gets a suggestion that moves nobody until Apply',
 
 test('no suggestion appears once the admin turns suggestions off', async ({ openPhone }) => {
   const phone = await openPhone((await seedShortTeam()).admin);
-  await getButton(phone, 'Settings').click();
-  await phone.getByRole('button', { name: 'Division settings' }).click();
+  await openSetting(phone, 'Division settings');
   await phone.getByRole('switch', { name: 'Suggest fixes' }).click();
   await getButton(phone, 'Save changes').click();
   await expect(getButton(phone, 'Sign out')).toBeVisible();

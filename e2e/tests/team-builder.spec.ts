@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { seedDivision } from '../support/api-client';
 import { createSession, createTeams, markArrivals } from '../support/arrangements';
 import { test } from '../support/fixtures';
-import { confirmDialog, getButton, openTab } from '../support/phone';
+import { confirmDialog, getButton } from '../support/phone';
 import { getTeamColumn, openBoard, readTeam } from '../support/team-board';
 
 async function readTeams(phone, bibs) {
@@ -120,8 +120,7 @@ test('the builder is disabled, with the reason, when nobody has confirmed', asyn
   await createSession(headCoach);
   const phone = await openPhone(headCoach);
 
-  await phone.getByRole('button', { name: 'Next session' }).click();
-  await openTab(phone, 'Teams');
+  await openBoard(phone);
 
   await expect(getButton(phone, 'Build teams')).toBeDisabled();
   await expect(phone.getByText('At least 2 players must be coming first.')).toBeVisible();
