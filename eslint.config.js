@@ -9,9 +9,9 @@ const RESTRICTED_APP_IMPORTS = [
   { regex: '^react-native-web', message: 'The app has no browser code.' },
   { regex: '^\\.\\./(?!.*assets/)', message: 'Import from another directory with the @/ alias.' },
   {
-    regex: '^(@expo/vector-icons|@expo-google-fonts/[^/]+|date-fns|date-fns/locale)$',
+    regex: '^(date-fns|date-fns/locale)$',
     allowTypeImports: true,
-    message: 'Import the subpath: the package root bundles every font, icon set or function.',
+    message: 'Import the subpath: the package root bundles every function and locale.',
   },
 ];
 

@@ -6,6 +6,12 @@ import packageJson from './package.json';
 const APPLICATION_ID = 'app.ruckcall.mobile';
 const PRIMARY_COLOR = { light: '#1B6329', dark: '#6CC25D' };
 const BACKGROUND_COLOR = { light: '#F4F6F9', dark: '#0D1110' };
+export const FONT_FILES = [
+  '@expo-google-fonts/work-sans/400Regular/WorkSans_400Regular.ttf',
+  '@expo-google-fonts/work-sans/500Medium/WorkSans_500Medium.ttf',
+  '@expo-google-fonts/work-sans/600SemiBold/WorkSans_600SemiBold.ttf',
+  '@expo-google-fonts/barlow-condensed/700Bold_Italic/BarlowCondensed_700Bold_Italic.ttf',
+];
 
 /** Expo CLI sets NODE_ENV to `production` for an export and for a release build. */
 function readApiUrl(): string | undefined {
@@ -65,7 +71,8 @@ const STATIC_CONFIG: ExpoConfig = {
     './plugins/with-ios-backup-exclusion.ts',
     './plugins/with-ios-local-notifications-only.ts',
     ['expo-router', { sitemap: false }],
-    'expo-font',
+    ['expo-font', { fonts: FONT_FILES }],
+    '@react-native-vector-icons/ionicons',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-sqlite', { useSQLCipher: true }],
     // Device-to-device transfer on Android 12 and later ignores `allowBackup`. These backup rules

@@ -1,13 +1,17 @@
-import { BarlowCondensed_700Bold_Italic } from '@expo-google-fonts/barlow-condensed/700Bold_Italic';
-import { WorkSans_400Regular } from '@expo-google-fonts/work-sans/400Regular';
-import { WorkSans_500Medium } from '@expo-google-fonts/work-sans/500Medium';
-import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Platform } from 'react-native';
 
-export const FONT_FILES = {
-  BarlowCondensed_700Bold_Italic,
-  WorkSans_400Regular,
-  WorkSans_500Medium,
-  WorkSans_600SemiBold,
-  ...Ionicons.font,
-};
+/** app.config.ts embeds these fonts. iOS finds one by its PostScript name, Android by its file name. */
+export const FONT_FAMILIES = Platform.select({
+  ios: {
+    regular: 'WorkSans-Regular',
+    medium: 'WorkSans-Medium',
+    semibold: 'WorkSans-SemiBold',
+    display: 'BarlowCondensed-BoldItalic',
+  },
+  default: {
+    regular: 'WorkSans_400Regular',
+    medium: 'WorkSans_500Medium',
+    semibold: 'WorkSans_600SemiBold',
+    display: 'BarlowCondensed_700Bold_Italic',
+  },
+});

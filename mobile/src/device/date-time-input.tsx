@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native';
 
+import { FONT_FAMILIES } from '@/constants/fonts';
 import { COLORS } from '@/constants/theme';
 
 import { DateTimeSheet } from './date-time-sheet';
@@ -51,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   pressed: { opacity: 0.6 },
-  text: { fontFamily: 'WorkSans_400Regular', fontSize: 16 },
+  text: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
 });

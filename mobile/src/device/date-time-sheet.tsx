@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FONT_FAMILIES } from '@/constants/fonts';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 
 import type { DateTimeInputProps } from './device-services';
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: 'rgba(0, 0, 0, 0.45)' },
   sheet: { marginTop: 'auto', borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
-  headerText: { fontFamily: 'WorkSans_600SemiBold', fontSize: 16 },
+  headerText: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16 },
   title: { flex: 1 },
   doneButton: { padding: SPACING.lg },
   pressed: { opacity: 0.6 },

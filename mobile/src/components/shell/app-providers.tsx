@@ -1,11 +1,9 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastProvider } from '@/components/ui/toast';
-import { FONT_FILES } from '@/constants/fonts';
 import type { DeviceServices } from '@/device/device-services';
 import { DeviceServicesContext } from '@/hooks/use-device-services';
 import { RuntimeContext } from '@/hooks/use-runtime';
@@ -15,7 +13,7 @@ import { i18n } from '@/i18n/i18n';
 import { LaunchFailure } from './launch-failure';
 import { PreferencesProvider } from './preferences-provider';
 
-/** Keeps the splash screen up until the fonts and the phone's database are ready. */
+/** Keeps the splash screen up until the phone's database is ready. */
 export function AppProviders({
   services,
   children,
@@ -23,9 +21,8 @@ export function AppProviders({
   services: DeviceServices;
   children: ReactNode;
 }): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const { result, retryLaunch } = useRuntimeLaunch(services);
-  const isReady = result !== 'pending' && (areFontsLoaded || fontError !== null);
+  const isReady = result !== 'pending';
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = IoniconsIconName;
 
 interface IconProps {
   name: IconName;
