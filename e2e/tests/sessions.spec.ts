@@ -4,6 +4,8 @@ import { seedDivision } from '../support/api-client';
 import { test } from '../support/fixtures';
 import { confirmDialog, getButton, openTab } from '../support/phone';
 
+const PAGE_SIZE = 10;
+
 async function openSessionMenu(phone, rowIndex) {
   await openTab(phone, 'Sessions');
   await phone
@@ -121,16 +123,17 @@ test('the admin corrects attendance in a session beyond the cache', async ({ ope
   await expect(getButton(phone, 'Finn Doyle: Absent')).toBeVisible();
 });
 
-test('the Past list pages beyond the cache', async ({ openPhone }) => {
+test('scrolling the Past list loads its next page', async ({ openPhone }) => {
   const phone = await openPhone(
-    (await seedDivision({ playerCount: 4, pastSessionCount: 11 })).coach,
-    { viewport: { width: 390, height: 1400 } },
+    (await seedDivision({ playerCount: 4, pastSessionCount: PAGE_SIZE + 1 })).coach,
   );
-
+  const rows = phone.getByRole('button', { name: /attended/ });
   await openTab(phone, 'Sessions');
   await openTab(phone, 'Past');
 
-  await expect(phone.getByRole('button', { name: /attended/ })).toHaveCount(11);
+  await rows.nth(PAGE_SIZE - 1).scrollIntoViewIfNeeded();
+
+  await expect(rows).toHaveCount(PAGE_SIZE + 1);
 });
 
 test('a weekly series follows a first day that is changed afterwards', async ({ openPhone }) => {

@@ -24,7 +24,8 @@ export function PastSessions(): ReactNode {
   const months = [...groupBy(sessions, (session) => formatMonth(session.startsAt))];
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
+      void query.fetchNextPage();
   }
 
   return (
