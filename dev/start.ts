@@ -57,7 +57,11 @@ async function runServices(): Promise<void> {
     once(process, 'SIGTERM'),
     ...children.map((child) => once(child, 'exit')),
   ]);
+  const failedChild = children.find(({ exitCode }) => exitCode !== null && exitCode !== 0);
   await Promise.all(children.map(stopProcess));
+  if (failedChild !== undefined) {
+    throw new Error(`${failedChild.spawnargs.join(' ')} exited with an error.`);
+  }
 }
 
 runServices().catch((error: unknown) => {
