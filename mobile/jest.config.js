@@ -30,4 +30,6 @@ module.exports = {
   projects: [buildProject('ios'), buildProject('android')],
   // The first render of a route transforms the whole app.
   testTimeout: 120_000,
+  // A larger worker takes longer to exit than Jest allows.
+  workerIdleMemoryLimit: '512MB',
 };
