@@ -3,10 +3,10 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { ROOT_DIRECTORY } from '../../dev/api-process';
 import { en } from '../../mobile/src/i18n/en';
 import { es } from '../../mobile/src/i18n/es';
 import { seedDivision } from '../support/api-client';
-import { ROOT_DIRECTORY } from '../../dev/api-process';
 import { test as phoneTest } from '../support/fixtures';
 
 const VARIANT_BY_PROJECT = {

@@ -82,6 +82,16 @@ describe('the native projects', () => {
     expect(ios.entitlements).toEqual({});
   });
 
+  it('embed the text and icon fonts', () => {
+    expect(ios.infoPlist.UIAppFonts.sort()).toEqual([
+      'BarlowCondensed_700Bold_Italic.ttf',
+      'Ionicons.ttf',
+      'WorkSans_400Regular.ttf',
+      'WorkSans_500Medium.ttf',
+      'WorkSans_600SemiBold.ttf',
+    ]);
+  });
+
   it('link SQLCipher', () => {
     const key = 'expo.sqlite.useSQLCipher';
 
