@@ -14,6 +14,7 @@ import { Caption, Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { useChangeDescription } from '@/hooks/use-change-description';
 import { useDiscardEntries } from '@/hooks/use-discard-entries';
+import { useErrorCodeMessage } from '@/hooks/use-error-message';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSyncState } from '@/hooks/use-member-session';
 import { useRelativeDay } from '@/hooks/use-relative-day';
@@ -30,6 +31,7 @@ function RejectedChanges({
   const { t } = useTranslation();
   const describeChange = useChangeDescription();
   const discardEntries = useDiscardEntries();
+  const getCodeMessage = useErrorCodeMessage();
   return (
     <>
       <SectionHeader
@@ -49,9 +51,7 @@ function RejectedChanges({
             <Icon name="alert-circle" size={26} color="danger" />
             <Fill>
               <Text variant="bodyMedium">{describeChange(entry)}</Text>
-              <Caption>
-                {t([`errors.codes.${entry.code ?? 'invalid_request'}`, 'errors.unexpected'])}
-              </Caption>
+              <Caption>{getCodeMessage(entry.code ?? 'invalid_request')}</Caption>
             </Fill>
           </Row>
           <Button

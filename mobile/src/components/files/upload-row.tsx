@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useDiscardEntries } from '@/hooks/use-discard-entries';
+import { useErrorCodeMessage } from '@/hooks/use-error-message';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSyncState } from '@/hooks/use-member-session';
 import type { UploadEntry } from '@/sync/state';
@@ -18,12 +19,13 @@ export function UploadRow({ upload, title }: { upload: UploadEntry; title: strin
   const { formatPercent } = useFormatter();
   const confirmAction = useConfirm();
   const discardEntries = useDiscardEntries();
+  const getCodeMessage = useErrorCodeMessage();
   const fraction = useSyncState(({ uploadProgress }) =>
     uploadProgress?.id === upload.id ? uploadProgress.fraction : null,
   );
 
   function describeState(): string {
-    if (upload.code !== null) return t([`errors.codes.${upload.code}`, 'errors.unexpected']);
+    if (upload.code !== null) return getCodeMessage(upload.code);
     return fraction === null
       ? t('tours.files.waiting')
       : t('tours.files.uploading', { percent: formatPercent(fraction) });
