@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Role, TrainingSession } from '@/api/schema';
@@ -9,7 +10,7 @@ import { isAdmin, isManager, isStaff } from './roles';
 
 const ARRIVAL_WINDOW_MS = 2 * millisecondsInHour;
 
-export type WeekGroup = 'thisWeek' | 'nextWeek' | 'later';
+export type WeekGroup = 'thisWeek' | 'nextWeek' | 'laterThisMonth' | 'later';
 
 export function sortByStart<Session extends { startsAt: string }>(
   sessions: readonly Session[],
@@ -71,5 +72,6 @@ export function sumMinutes(blocks: readonly { minutes: number }[]): number {
 export function getWeekGroup(session: TrainingSession, nowMs: number): WeekGroup {
   const weekCount = differenceInCalendarISOWeeks(session.startsAt, nowMs);
   if (weekCount <= 0) return 'thisWeek';
-  return weekCount === 1 ? 'nextWeek' : 'later';
+  if (weekCount === 1) return 'nextWeek';
+  return isSameMonth(session.startsAt, nowMs) ? 'laterThisMonth' : 'later';
 }

@@ -90,7 +90,8 @@ describe('getWeekGroup on Saturday 16 January', () => {
   it.each([
     ['2027-01-17T10:00', 'thisWeek'],
     ['2027-01-18T10:00', 'nextWeek'],
-    ['2027-01-25T10:00', 'later'],
+    ['2027-01-25T10:00', 'laterThisMonth'],
+    ['2027-02-01T10:00', 'later'],
   ])('puts %s in %s', (startsAt, group) => {
     expect(getWeekGroup(buildSession({ startsAt }), Date.parse('2027-01-16T09:00'))).toBe(group);
   });

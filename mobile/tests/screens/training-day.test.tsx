@@ -201,3 +201,11 @@ describe('a live session', () => {
     expect(listAlarms(phone)).toEqual([]);
   });
 });
+
+it('names the child whose tour answer is missing', async () => {
+  const phone = await preparePhone('family', { tour: { responses: [] } });
+
+  await renderApp(phone);
+
+  expect(screen.getByText('Answer for Ada')).toBeOnTheScreen();
+});

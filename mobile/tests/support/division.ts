@@ -27,7 +27,7 @@ export function buildSession(overrides = {}) {
 }
 
 /** A member's id is the role. Ada has a health record and is the family's child. */
-export function buildDivisionData({ playerNames = PLAYER_NAMES, session = {} } = {}) {
+export function buildDivisionData({ playerNames = PLAYER_NAMES, session = {}, tour = {} } = {}) {
   return {
     roster: {
       division: {
@@ -75,6 +75,7 @@ export function buildDivisionData({ playerNames = PLAYER_NAMES, session = {} } =
         responses: [{ playerId: 'ada', answer: 'yes', at: NOW }],
         receipts: [],
         documents: [],
+        ...tour,
       },
     ],
   };

@@ -77,6 +77,6 @@ export function AttendanceRow({
 const styles = StyleSheet.create({
   // The target spans the card's padding too.
   container: { marginHorizontal: -SPACING.lg },
-  row: { flex: 1, minHeight: CONTROL_HEIGHT.row, paddingLeft: SPACING.lg },
-  health: { marginRight: SPACING.xs },
+  row: { flex: 1, minHeight: CONTROL_HEIGHT.row, paddingHorizontal: SPACING.lg },
+  health: { marginLeft: -SPACING.lg, marginRight: SPACING.xs },
 });

@@ -57,13 +57,18 @@ export function AttendanceSummary({
         </Fill>
         {teamName && !isCompact && minimumChip}
       </Row>
-      {teamName && isCompact && <Row>{minimumChip}</Row>}
-      <ProgressBar
-        segments={[
-          { fraction: arrived.length / players.length, color: 'primary' },
-          { fraction: absent.length / players.length, color: 'danger' },
-        ]}
-      />
+      <Row>
+        <Fill>
+          {' '}
+          <ProgressBar
+            segments={[
+              { fraction: arrived.length / players.length, color: 'primary' },
+              { fraction: absent.length / players.length, color: 'danger' },
+            ]}
+          />
+        </Fill>
+        {teamName && isCompact && minimumChip}
+      </Row>
     </Card>
   );
 }

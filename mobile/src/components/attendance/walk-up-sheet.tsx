@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Caption } from '@/components/ui/text';
 import { useDeviceServices } from '@/hooks/use-device-services';
 import { useRoster, useTrainingSession } from '@/hooks/use-division-data';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useMarkAttendance } from '@/hooks/use-mark-attendance';
 import { useSubmitMutations } from '@/hooks/use-submit-mutations';
 import { listExpectedPlayers } from '@/lib/attendance';
@@ -29,6 +30,7 @@ interface WalkUpSheetProps {
 /** Marks an unexpected player arrived, or adds a child who is not on the roster by name alone. */
 export function WalkUpSheet({ sessionId, initialQuery, onClose }: WalkUpSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { generateUuid } = useDeviceServices();
   const session = useTrainingSession(sessionId);
   const players = listActivePlayers(useRoster().players);
@@ -79,7 +81,7 @@ export function WalkUpSheet({ sessionId, initialQuery, onClose }: WalkUpSheetPro
               subtitle={t(
                 `responses.answers.session.${findByPlayerId(session.responses, player.id)?.answer ?? 'pending'}`,
               )}
-              leading={<Avatar name={player.name} />}
+              leading={!isCompact && <Avatar name={player.name} />}
               trailing={<Icon name="add-circle" size={28} color="primary" />}
               hasChevron={false}
               onPress={() => markArrived(player.id)}

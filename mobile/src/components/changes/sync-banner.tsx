@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 2,
+    paddingVertical: SPACING.sm,
   },
   message: { flex: 1 },
 });

@@ -67,25 +67,28 @@ export function LinkedPlayersField<Values extends FieldValues>({
   const otherLinkedPlayers = players.filter(
     (player) => playerIds.includes(player.id) && !matches.includes(player),
   );
+  const listedPlayers = [...matches, ...otherLinkedPlayers];
   return (
     <Card>
       <SectionHeader title={t('members.linkedPlayers')} />
       <Caption>{t('members.linkedPlayersHint')}</Caption>
       {needsSearch && <SearchField label={t('players.search')} value={query} onChange={setQuery} />}
-      <View>
-        {[...matches, ...otherLinkedPlayers].map(({ id, name }) => (
-          <CheckboxRow
-            key={id}
-            title={name}
-            isChecked={playerIds.includes(id)}
-            disabled={!playerIds.includes(id) && playerIds.length >= MAX_COUNT.linkedPlayers}
-            onPress={() => field.onChange(toggleItem(playerIds, id))}
-          />
-        ))}
-        {query.trim() !== '' && matches.length === 0 && (
-          <Caption>{t('common.noMatches.message', { query })}</Caption>
-        )}
-      </View>
+      {listedPlayers.length > 0 && (
+        <View>
+          {listedPlayers.map(({ id, name }) => (
+            <CheckboxRow
+              key={id}
+              title={name}
+              isChecked={playerIds.includes(id)}
+              disabled={!playerIds.includes(id) && playerIds.length >= MAX_COUNT.linkedPlayers}
+              onPress={() => field.onChange(toggleItem(playerIds, id))}
+            />
+          ))}
+        </View>
+      )}
+      {query.trim() !== '' && matches.length === 0 && (
+        <Caption>{t('common.noMatches.message', { query })}</Caption>
+      )}
     </Card>
   );
 }

@@ -99,7 +99,7 @@ export function PlayerList(): ReactNode {
           {canEdit && (
             <IconButton
               label={t('players.importSpreadsheet')}
-              icon="document-attach-outline"
+              icon="document-text-outline"
               tone="secondary"
               onPress={() => router.push('/players/import')}
             />

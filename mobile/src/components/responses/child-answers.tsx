@@ -47,12 +47,11 @@ function ChildTeamRow({ sessionId, team }: { sessionId: string; team: Team }): R
   );
 }
 
-function AnswerAuthor({ response }: { response: SessionResponse | undefined }): ReactNode {
+function AnswerAuthor({ response }: { response: SessionResponse }): ReactNode {
   const { t } = useTranslation();
   const memberId = useMemberId();
   const getName = useMemberName();
   const formatRelativeDay = useRelativeDay();
-  if (response === undefined) return <Caption>{t('responses.notAnswered')}</Caption>;
   const values = {
     name: getFirstName(getName(response.byMemberId)),
     day: formatRelativeDay(response.at),
@@ -81,7 +80,13 @@ function ChildAnswer({ session, player }: { session: TrainingSession; player: Pl
         <Avatar name={player.name} />
         <Fill>
           <Text variant="bodyMedium">{player.name}</Text>
-          <AnswerAuthor response={response} />
+          {response ? (
+            <AnswerAuthor response={response} />
+          ) : (
+            <Caption>
+              {t(isAnswerable ? 'responses.notAnswered' : 'responses.answers.session.pending')}
+            </Caption>
+          )}
         </Fill>
         {response && isAnswerable && (
           <IconButton

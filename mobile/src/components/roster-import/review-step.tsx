@@ -57,14 +57,15 @@ export function ReviewStep({ source, onImported, onChangeSource }: ReviewStepPro
   }
 
   if (isRefusal(query.error)) {
+    const hasDefaultOptions = options === DEFAULT_OPTIONS;
     return (
       <ScrollContent>
         <EmptyState
           icon="document-outline"
-          title={t('rosterImport.unreadable')}
+          title={t(hasDefaultOptions ? 'rosterImport.unreadable' : 'rosterImport.unusableChoice')}
           message={getErrorMessage(query.error)}
         >
-          {options === DEFAULT_OPTIONS ? (
+          {hasDefaultOptions ? (
             <Button label={t('rosterImport.chooseAnother')} onPress={onChangeSource} />
           ) : (
             <Button label={t('common.undo')} onPress={() => setOptions(previousOptions)} />

@@ -39,7 +39,7 @@ export function HeaderBar({ title, leading, trailing }: HeaderBarProps): ReactNo
           </Text>
         </Row>
       ) : (
-        <Text role="heading" variant="title" isCentered>
+        <Text role="heading" variant="title" isCentered style={styles.title}>
           {title}
         </Text>
       )}
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  title: { paddingVertical: SPACING.xs },
   trailing: { justifyContent: 'flex-end' },
 });

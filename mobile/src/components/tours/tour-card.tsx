@@ -10,8 +10,8 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Caption, Text } from '@/components/ui/text';
 import { useMemberId, useRole, useRoster } from '@/hooks/use-division-data';
 import { useFormatter } from '@/hooks/use-formatter';
+import { findByPlayerId } from '@/lib/collections';
 import { getFirstName } from '@/lib/names';
-import { countResponses } from '@/lib/responses';
 import { isManager, isStaff } from '@/lib/roles';
 import { listLinkedPlayers } from '@/lib/roster';
 import { joinDetails } from '@/lib/text';
@@ -39,12 +39,15 @@ function TaskChip({
   const [missingKind] = listTravelers(tour, ownChildren).flatMap((child) =>
     listMissingDocumentKinds(tour, child.id),
   );
+  const unansweredChild = ownChildren.find((child) => !findByPlayerId(tour.responses, child.id));
   if (reviewCount > 0)
     return <Chip label={t('tours.card.toReview', { count: reviewCount })} tone="warning" />;
   if (hasUnreplacedRejection(tour.receipts, memberId))
     return <Chip label={t('tours.card.receiptRejected')} tone="danger" />;
-  if (countResponses(ownChildren, tour.responses).pending > 0)
-    return <Chip label={t('tours.card.answerNeeded')} tone="warning" />;
+  if (unansweredChild !== undefined) {
+    const name = getFirstName(unansweredChild.name);
+    return <Chip label={t('tours.card.answerNeeded', { name })} tone="warning" />;
+  }
   return (
     missingKind !== undefined && (
       <Chip label={t('tours.card.documentNeeded', { document: missingKind })} tone="warning" />

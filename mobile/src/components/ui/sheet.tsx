@@ -89,7 +89,7 @@ export function Sheet({ onShow, onClose, footer, children, ...titleProps }: Shee
               {children}
             </ScrollView>
             {footer ? (
-              <Column gap="sm" style={styles.content}>
+              <Column gap="sm" style={[styles.footer, { borderColor: colors.border }]}>
                 {footer}
               </Column>
             ) : null}
@@ -112,4 +112,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderTopWidth: 1 },
 });

@@ -1,5 +1,6 @@
 export const changes = {
   title: 'Changes',
+  checkForUpdates: 'Check for updates',
   sendNow: 'Send now',
   needsDecision: 'Needs your decision',
   notSaved: 'Not saved',

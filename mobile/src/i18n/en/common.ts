@@ -41,7 +41,7 @@ export const common = {
   playerCount_other: '{{count}} players',
   pastDate: 'That date has passed',
   cannotUndo: 'This can’t be undone',
-  needsSignal: 'This needs signal. Try again when you’re connected.',
+  needsSignal: 'This needs signal. Try again once connected.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   clearSearch: 'Clear search',

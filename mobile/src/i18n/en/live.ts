@@ -13,7 +13,7 @@ export const live = {
   nextBlock: 'Next block',
   end: 'End',
   notStarted: 'Not started',
-  notStartedHint: 'The timer appears here when the head coach starts the session.',
+  notStartedHint: 'The timer appears here once the session is under way.',
   startsAt: 'Starts at {{time}}',
   underWay: 'Session under way',
   planComplete: 'Plan complete',

@@ -4,7 +4,7 @@ export const medical = {
   editContact: 'Edit contact',
   editName: 'Edit {{name}}',
   name: 'Name',
-  role: 'Role',
+  role: 'Role (optional)',
   rolePlaceholder: 'e.g. Club doctor',
   phone: 'Phone',
   notes: 'Health notes',

@@ -9,6 +9,7 @@ export const rosterImport = {
     pasteHint: 'Copy the rows with their headings.',
     usePasted: 'Use pasted cells',
   },
+  unusableChoice: 'That choice doesn’t work',
   unreadable: 'That can’t be imported',
   chooseAnother: 'Try another',
   tabs: { players: 'Players', columns: 'Columns' },

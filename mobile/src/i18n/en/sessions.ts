@@ -16,7 +16,7 @@ export const sessions = {
   loadOlder: 'Show older sessions',
   olderUnavailable: 'Older sessions didn’t load',
   tabs: { responses: 'Responses', teams: 'Teams', live: 'Live' },
-  weeks: { thisWeek: 'This week', nextWeek: 'Next week' },
+  weeks: { thisWeek: 'This week', nextWeek: 'Next week', laterThisMonth: 'Later this month' },
   empty: {
     manager: {
       title: 'Create a session',

@@ -17,7 +17,7 @@ export const settings = {
     suggestionsEnabled: { title: 'Suggest fixes', subtitle: 'When a team is below the minimum' },
     usesPositions: {
       title: 'Work by position',
-      subtitle: 'Share out positions and show open ones',
+      subtitle: 'Share them out and show open ones',
     },
   },
   positions: {

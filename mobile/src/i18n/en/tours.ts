@@ -11,7 +11,7 @@ export const tours = {
   tabs: { travelers: 'Travelers', money: 'Money', documents: 'Documents', family: 'My family' },
   empty: {
     title: 'No tours planned',
-    adminMessage: 'Keep who’s traveling, the money and the paperwork in one place.',
+    adminMessage: 'Track who’s traveling, the money and the paperwork in one place.',
     message: 'When your division plans one, it appears here.',
   },
   noTravelers: {
@@ -26,7 +26,7 @@ export const tours = {
     toReview_one: '{{count}} receipt to review',
     toReview_other: '{{count}} receipts to review',
     receiptRejected: 'Receipt rejected',
-    answerNeeded: 'Answer needed',
+    answerNeeded: 'Answer for {{name}}',
     documentNeeded: '{{document}} needed',
     raised: '{{raised}} of {{target}} raised',
     childrenTraveling_one: '{{names}} is traveling',

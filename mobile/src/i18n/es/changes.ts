@@ -2,6 +2,7 @@ import type { changes as english } from '@/i18n/en/changes';
 
 export const changes: typeof english = {
   title: 'Cambios',
+  checkForUpdates: 'Buscar novedades',
   sendNow: 'Enviar ahora',
   needsDecision: 'Para que decidas',
   notSaved: 'No se guardó',

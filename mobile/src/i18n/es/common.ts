@@ -48,7 +48,7 @@ export const common: typeof english = {
   playerCount_other: '{{count}} jugadores',
   pastDate: 'Esa fecha ya pasó',
   cannotUndo: 'No se puede deshacer',
-  needsSignal: 'Hace falta conexión. Inténtalo cuando tengas señal.',
+  needsSignal: 'Podrás hacerlo cuando tengas señal.',
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',
   clearSearch: 'Borrar búsqueda',

@@ -15,7 +15,7 @@ export const live: typeof english = {
   nextBlock: 'Siguiente',
   end: 'Terminar',
   notStarted: 'Sin empezar',
-  notStartedHint: 'El reloj aparece aquí cuando el entrenador principal da inicio.',
+  notStartedHint: 'El reloj aparece aquí cuando empieza el entrenamiento.',
   startsAt: 'Empieza a las {{time}}',
   underWay: 'Entrenamiento en curso',
   planComplete: 'Plan cumplido',

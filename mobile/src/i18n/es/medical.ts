@@ -6,7 +6,7 @@ export const medical: typeof english = {
   editContact: 'Editar contacto',
   editName: 'Editar a {{name}}',
   name: 'Nombre',
-  role: 'Función',
+  role: 'Función (opcional)',
   rolePlaceholder: 'Ej.: Médica del club',
   phone: 'Teléfono',
   notes: 'Notas médicas',

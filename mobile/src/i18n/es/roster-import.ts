@@ -11,6 +11,7 @@ export const rosterImport: typeof english = {
     pasteHint: 'Copia las filas con sus encabezados.',
     usePasted: 'Usar las celdas pegadas',
   },
+  unusableChoice: 'Esa opción no funciona',
   unreadable: 'No se puede importar',
   chooseAnother: 'Probar con otro',
   tabs: { players: 'Jugadores', columns: 'Columnas' },

@@ -18,7 +18,7 @@ export const sessions: typeof english = {
   loadOlder: 'Ver más antiguos',
   olderUnavailable: 'No se cargaron los más antiguos',
   tabs: { responses: 'Respuestas', teams: 'Equipos', live: 'En vivo' },
-  weeks: { thisWeek: 'Esta semana', nextWeek: 'Próxima semana' },
+  weeks: { thisWeek: 'Esta semana', nextWeek: 'Próxima semana', laterThisMonth: 'Resto del mes' },
   empty: {
     manager: {
       title: 'Crea un entrenamiento',

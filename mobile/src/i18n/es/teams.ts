@@ -18,7 +18,7 @@ export const teams: typeof english = {
   addCoach: 'Elegir entrenador',
   noCoach: 'Sin entrenador',
   nobody: 'Nadie',
-  averageLevel: 'nivel {{level}}',
+  averageLevel: 'nivel\u00a0{{level}}',
   openPositions: 'Falta: {{positions}}',
   positionsFilled: 'Puestos cubiertos',
   unassigned: 'Sin equipo',

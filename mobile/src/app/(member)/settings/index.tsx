@@ -69,6 +69,9 @@ export default function SettingsRoute(): ReactNode {
             onPress={() => router.push('/settings/password')}
           />
           <MenuRow icon="sync" title={t('changes.title')} onPress={() => router.push('/changes')} />
+        </ListCard>
+        <SignOutButton />
+        <ListCard>
           <MenuRow
             icon="ban"
             title={t('settings.deactivate.title')}
@@ -76,7 +79,6 @@ export default function SettingsRoute(): ReactNode {
             onPress={() => router.push('/settings/deactivate')}
           />
         </ListCard>
-        <SignOutButton />
       </ScrollContent>
     </DetailScreen>
   );
