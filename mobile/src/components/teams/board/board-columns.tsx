@@ -17,8 +17,9 @@ import { DraggablePlayer } from './draggable-player';
 import { TeamHeader } from './team-header';
 
 const MIN_COLUMN_WIDTH = 168;
-// About a screenful. The other rows follow in a background render.
-const FIRST_RENDER_ROW_COUNT = 30;
+// What a phone's screen shows. The rest of the board follows in a background render.
+const FIRST_RENDER_SIZE = { columnCount: 3, rowCount: 11 };
+const FULL_SIZE = { columnCount: Infinity, rowCount: Infinity };
 
 interface BoardColumnsProps {
   teams: readonly BoardTeam[];
@@ -53,10 +54,8 @@ export function BoardColumns({
   const { t } = useTranslation();
   const colors = useColors();
   const metrics = useBoardMetrics(teams.length);
-  const visibleRowCount = useDeferredValue(
-    Infinity,
-    Math.ceil(FIRST_RENDER_ROW_COUNT / teams.length),
-  );
+  const { columnCount, rowCount } = useDeferredValue(FULL_SIZE, FIRST_RENDER_SIZE);
+  const renderedTeams = teams.slice(0, columnCount);
   const viewportRef = useRef<View>(null);
   const rowsRef = useRef<View>(null);
   const horizontalScrollRef = useRef<ScrollView>(null);
@@ -89,7 +88,7 @@ export function BoardColumns({
         >
           {/* The headers form a row of their own, so that every column's players start level. */}
           <View style={[styles.row, { gap: metrics.columnGap }]}>
-            {teams.map((team) => (
+            {renderedTeams.map((team) => (
               <TeamHeader
                 key={team.id}
                 team={team}
@@ -100,7 +99,7 @@ export function BoardColumns({
             ))}
           </View>
           <View ref={rowsRef} collapsable={false} style={[styles.row, { gap: metrics.columnGap }]}>
-            {teams.map((team) => (
+            {renderedTeams.map((team) => (
               <View
                 key={team.id}
                 role="group"
@@ -114,7 +113,7 @@ export function BoardColumns({
                   },
                 ]}
               >
-                {team.players.slice(0, visibleRowCount).map((player) => (
+                {team.players.slice(0, rowCount).map((player) => (
                   <DraggablePlayer
                     key={player.id}
                     player={player}
