@@ -13,7 +13,7 @@ export const live = {
   nextBlock: 'Next block',
   end: 'End',
   notStarted: 'Not started',
-  notStartedHint: 'The timer appears here once the session is under way.',
+  notStartedHint: 'The timer appears here when the session starts.',
   startsAt: 'Starts at {{time}}',
   underWay: 'Session under way',
   planComplete: 'Plan complete',
