@@ -9,7 +9,7 @@ const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'services/api/.venv/bin/python');
 
 const HEALTH_POLL_INTERVAL_MS = 200;
 
-function hasExited(child: ChildProcess): boolean {
+export function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
 

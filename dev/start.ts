@@ -5,7 +5,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
 import accounts from './accounts.json';
-import { ROOT_DIRECTORY, startDevApi, stopProcess } from './api-process';
+import { hasExited, ROOT_DIRECTORY, startDevApi, stopProcess } from './api-process';
 
 const PORTS = { api: 8000, metro: 8081, preview: 8082 };
 
@@ -41,6 +41,10 @@ ${logins.join('\n')}
 `);
 }
 
+function hasFailed(child: ChildProcess): boolean {
+  return hasExited(child) && child.exitCode !== 0 && child.signalCode !== 'SIGINT';
+}
+
 async function runServices(): Promise<void> {
   const host = findNetworkAddress();
   const apiFlags = ['--host', '0.0.0.0', '--reload', ...process.argv.slice(2)];
@@ -57,7 +61,7 @@ async function runServices(): Promise<void> {
     once(process, 'SIGTERM'),
     ...children.map((child) => once(child, 'exit')),
   ]);
-  const failedChild = children.find(({ exitCode }) => exitCode !== null && exitCode !== 0);
+  const failedChild = children.find(hasFailed);
   await Promise.all(children.map(stopProcess));
   if (failedChild !== undefined) {
     throw new Error(`${failedChild.spawnargs.join(' ')} exited with an error.`);
