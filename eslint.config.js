@@ -9,9 +9,9 @@ const RESTRICTED_APP_IMPORTS = [
   { regex: '^react-native-web', message: 'The app has no browser code.' },
   { regex: '^\\.\\./(?!.*assets/)', message: 'Import from another directory with the @/ alias.' },
   {
-    regex: '^(date-fns|date-fns/locale)$',
+    regex: '^(@expo-google-fonts/[^/]+|date-fns|date-fns/locale)$',
     allowTypeImports: true,
-    message: 'Import the subpath: the package root bundles every function and locale.',
+    message: 'Import the subpath: the package root bundles every font, function or locale.',
   },
 ];
 
@@ -94,6 +94,11 @@ module.exports = defineConfig([
           selector:
             'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
           message: 'Hermes does not implement iterator helpers. Spread into an array first.',
+        },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/^(Text|Caption)$/] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native rejects a string outside Text, although the preview accepts it.',
         },
         {
           selector: 'Property[key.name="fontWeight"]',

@@ -59,7 +59,6 @@ export function AttendanceSummary({
       </Row>
       <Row>
         <Fill>
-          {' '}
           <ProgressBar
             segments={[
               { fraction: arrived.length / players.length, color: 'primary' },
