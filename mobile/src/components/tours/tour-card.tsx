@@ -10,8 +10,8 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Caption, Text } from '@/components/ui/text';
 import { useMemberId, useRole, useRoster } from '@/hooks/use-division-data';
 import { useFormatter } from '@/hooks/use-formatter';
-import { findByPlayerId } from '@/lib/collections';
 import { getFirstName } from '@/lib/names';
+import { groupByResponse } from '@/lib/responses';
 import { isManager, isStaff } from '@/lib/roles';
 import { listLinkedPlayers } from '@/lib/roster';
 import { joinDetails } from '@/lib/text';
@@ -39,7 +39,7 @@ function TaskChip({
   const [missingKind] = listTravelers(tour, ownChildren).flatMap((child) =>
     listMissingDocumentKinds(tour, child.id),
   );
-  const unansweredChild = ownChildren.find((child) => !findByPlayerId(tour.responses, child.id));
+  const [unansweredChild] = groupByResponse(ownChildren, tour.responses).pending;
   if (reviewCount > 0)
     return <Chip label={t('tours.card.toReview', { count: reviewCount })} tone="warning" />;
   if (hasUnreplacedRejection(tour.receipts, memberId))
