@@ -165,6 +165,18 @@ describe('signing out', () => {
     expect(await phone.readCacheText()).toBe('');
   });
 
+  it('persists across a restart when a sync response arrives afterwards', async () => {
+    const deliverResponse = phone.deferNextResponse('/sync');
+    await phone.signIn('coach');
+    await phone.runtime.signOut();
+    await deliverResponse();
+    api.isOffline = true;
+
+    await phone.launchApp();
+
+    expect(phone.memberSession).toBeNull();
+  });
+
   it('persists across a restart with no signal', async () => {
     api.isOffline = true;
 
