@@ -1,13 +1,26 @@
 """Query helpers that the domain packages share."""
 
 from collections.abc import Collection, Mapping, Sequence
+from datetime import datetime
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, func, literal, literal_column, select
+from sqlalchemy import (
+    ColumnElement,
+    Delete,
+    ScalarSelect,
+    Select,
+    delete,
+    func,
+    literal,
+    literal_column,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
+from ruckcall.clock import get_current_time
 from ruckcall.errors import ConflictError, ErrorCode, NotFoundError
 from ruckcall.models import DivisionScopedModel, Model
 from ruckcall.schemas import Schema
@@ -74,3 +87,15 @@ def select_json_array(rows: Select[*tuple[Any, ...]]) -> ScalarSelect[Any]:
     """Wrap `rows` as one JSON array, so that an aggregate loads in a single round trip."""
     json_array = func.json_agg(rows.subquery().table_valued())
     return select(func.coalesce(json_array, literal_column("'[]'::json"))).scalar_subquery()
+
+
+def build_expired_rows_delete(
+    *, primary_key: InstrumentedAttribute[str], expires_at: InstrumentedAttribute[datetime]
+) -> Delete:
+    """Return a DELETE of the rows past `expires_at` that no other transaction has locked."""
+    expired_keys = (
+        select(primary_key)
+        .where(expires_at <= get_current_time())
+        .with_for_update(skip_locked=True)
+    )
+    return delete(primary_key.class_).where(primary_key.in_(expired_keys))

@@ -1,17 +1,11 @@
-from sqlalchemy import delete, select
-
 from ruckcall.auth.models import MagicTokenModel
-from ruckcall.clock import get_current_time
+from ruckcall.queries import build_expired_rows_delete
 from ruckcall.resources import Resources
 
 
 async def delete_expired_magic_tokens(resources: Resources) -> None:
-    expired_hashes = (
-        select(MagicTokenModel.token_hash)
-        .where(MagicTokenModel.expires_at <= get_current_time())
-        .with_for_update(skip_locked=True)
+    statement = build_expired_rows_delete(
+        primary_key=MagicTokenModel.token_hash, expires_at=MagicTokenModel.expires_at
     )
     async with resources.database.write_sessions.begin() as db:
-        await db.execute(
-            delete(MagicTokenModel).where(MagicTokenModel.token_hash.in_(expired_hashes))
-        )
+        await db.execute(statement)
